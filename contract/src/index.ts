@@ -1,0 +1,4 @@
+export * from './clinical';
+export * from './drug';
+export * from './monograph';
+export * from './question';
