@@ -1,4 +1,14 @@
+export * from './apiError';
 export * from './clinical';
+export * from './contentUpdate';
+export * from './diagnosis';
+export { DIAGNOSES, type Diagnosis } from './diagnosisCatalog';
+export * from './district';
+export * from './drawDeck';
+export * from './drill';
 export * from './drug';
+export * from './isoWeek';
 export * from './monograph';
 export * from './question';
+export * from './signal';
+export { foldText } from './text';
