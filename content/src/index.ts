@@ -1,1 +1,3 @@
+export { BCS_GUIDE, type BcsGuideEntry } from './bcsGuide';
 export { DRUGS } from './drugs';
+export { MONOGRAPHS } from './monographs';
