@@ -20,6 +20,7 @@ const MONTH_NAMES = [
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_PATTERN = /[t ]\d{1,2}:\d{2}.*$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;
+const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 
 /** The date that a text means in each order, or null if it is none in that order. */
@@ -99,6 +100,12 @@ export function parseDateCell(
   dateOrder: DateOrder | undefined,
   today: CalendarDate,
 ): CalendarDate | Rejection | null {
+  // Spreadsheets count days from 1900 or from 1904, and a CSV file does not say which.
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    return new Rejection(
+      'This is a number, not a date. Format the column as dates and save again.',
+    );
+  }
   const candidates = getDateCandidates(text);
   const possibleDate = candidates.mdy ?? candidates.dmy;
   if (possibleDate === null) return new Rejection('Not a date. Write it like 2024-03-25.');

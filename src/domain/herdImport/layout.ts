@@ -1,28 +1,30 @@
 import { parse } from 'papaparse';
 
+import { findMax } from '../collections';
 import { isKnownHeader } from './columns';
 
-const DELIMITERS = ['\t', ';', ',', '|'];
+// Of delimiters that split equally many rows the last wins: a comma may be a decimal comma.
+const DELIMITERS = ['|', ',', ';', '\t'];
 const SAMPLE_ROW_COUNT = 50;
 const MAX_SAMPLE_COLUMN_COUNT = 200;
+// These known headers also occur as a sex, a pen or a title's label, so alone they prove nothing.
+const INCONCLUSIVE_HEADER_PATTERN = /^(cow|calf|heifer|quarantined?|culled|paddock|pasture)$|:$/i;
 
 export interface Layout {
   delimiter: string;
-  /** The header row or, without a header, the first animal. Rows above it are titles. */
-  firstRowNumber: number;
-  hasHeader: boolean;
+  /** 0 when the file has no header. Rows above the header are titles. */
+  headerRowNumber: number;
 }
 
 interface SampleRow {
   delimiter: string;
   rowNumber: number;
+  cellCount: number;
   filledCells: string[];
-  knownHeaderCount: number;
-  /** The cells that hold a digit and are not a known header. */
-  valueCount: number;
+  knownHeaders: string[];
 }
 
-function readSampleRows(text: string, delimiter: string): SampleRow[] {
+function readSample(text: string, delimiter: string): SampleRow[] {
   // fastMode would split the whole text into lines before it applies preview.
   const { data } = parse<string[]>(text, {
     delimiter,
@@ -31,34 +33,43 @@ function readSampleRows(text: string, delimiter: string): SampleRow[] {
     fastMode: false,
   });
   return data.map((cells, index) => {
-    const filledCells = cells.slice(0, MAX_SAMPLE_COLUMN_COUNT).filter((cell) => cell.trim());
-    const unknownCells = filledCells.filter((cell) => !isKnownHeader(cell));
+    const filledCells = cells
+      .slice(0, MAX_SAMPLE_COLUMN_COUNT)
+      .map((cell) => cell.trim())
+      .filter(Boolean);
     return {
       delimiter,
       rowNumber: index + 1,
+      cellCount: cells.length,
       filledCells,
-      knownHeaderCount: filledCells.length - unknownCells.length,
-      valueCount: unknownCells.filter((cell) => /\d/.test(cell)).length,
+      knownHeaders: filledCells.filter(isKnownHeader),
     };
   });
 }
 
-/** The earliest of the rows with the most known headers. */
-function findKnownHeaderRow(rows: readonly SampleRow[]): SampleRow | undefined {
-  return rows
-    .filter((row) => row.knownHeaderCount > row.valueCount)
+/** The row with the most known headers; of equal ones the widest, then the earliest. */
+function findKnownHeaderRow(samples: readonly SampleRow[][]): SampleRow | undefined {
+  return samples
+    .flat()
+    .filter((row) => row.knownHeaders.some((header) => !INCONCLUSIVE_HEADER_PATTERN.test(header)))
     .sort(
       (left, right) =>
-        right.knownHeaderCount - left.knownHeaderCount ||
+        right.knownHeaders.length - left.knownHeaders.length ||
         right.filledCells.length - left.filledCells.length ||
+        right.cellCount - left.cellCount ||
         left.rowNumber - right.rowNumber,
     )[0];
 }
 
+function countSplitRows(sample: readonly SampleRow[]): number {
+  return sample.filter((row) => row.filledCells.length > 1).length;
+}
+
 /** The first row that is over half as wide as the widest. A title is narrower. */
-function findFirstWideRow(rows: readonly SampleRow[]): SampleRow | undefined {
-  const maxWidth = Math.max(...rows.map((row) => row.filledCells.length));
-  return rows.find((row) => row.filledCells.length > maxWidth / 2);
+function findFirstWideRow(samples: readonly SampleRow[][]): SampleRow | undefined {
+  const sample = findMax(samples, countSplitRows) ?? [];
+  const maxWidth = Math.max(...sample.map((row) => row.filledCells.length));
+  return sample.find((row) => row.filledCells.length > maxWidth / 2);
 }
 
 /**
@@ -67,13 +78,10 @@ function findFirstWideRow(rows: readonly SampleRow[]): SampleRow | undefined {
  */
 export function findLayout(text: string, declaredDelimiter: string | undefined): Layout | null {
   const delimiters = declaredDelimiter === undefined ? DELIMITERS : [declaredDelimiter];
-  const rows = delimiters.flatMap((delimiter) => readSampleRows(text, delimiter));
-  const headerRow = findKnownHeaderRow(rows);
-  const firstRow = headerRow ?? findFirstWideRow(rows);
-  if (firstRow === undefined) return null;
-  const hasHeader =
-    headerRow !== undefined ||
-    firstRow.valueCount === 0 ||
-    isKnownHeader(firstRow.filledCells[0] ?? '');
-  return { delimiter: firstRow.delimiter, firstRowNumber: firstRow.rowNumber, hasHeader };
+  const samples = delimiters.map((delimiter) => readSample(text, delimiter));
+  const knownHeaderRow = findKnownHeaderRow(samples);
+  const row = knownHeaderRow ?? findFirstWideRow(samples);
+  if (row === undefined) return null;
+  const isHeader = row === knownHeaderRow || !row.filledCells.some((cell) => /\d/.test(cell));
+  return { delimiter: row.delimiter, headerRowNumber: isHeader ? row.rowNumber : 0 };
 }

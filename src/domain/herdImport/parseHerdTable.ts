@@ -46,7 +46,7 @@ function hasJoinedRows(cells: readonly string[], delimiter: string, columnCount:
 }
 
 function parseRows(text: string, layout: Layout): { headerCells: string[]; rows: HerdRow[] } {
-  const { delimiter, firstRowNumber, hasHeader } = layout;
+  const { delimiter, headerRowNumber } = layout;
   const rows: HerdRow[] = [];
   let headerCells: string[] = [];
   let rowNumber = 0;
@@ -56,17 +56,14 @@ function parseRows(text: string, layout: Layout): { headerCells: string[]; rows:
     fastMode: false,
     step: ({ data, errors }) => {
       rowNumber += 1;
-      if (
-        errors.length > 0 ||
-        hasJoinedRows(data, delimiter, hasHeader ? headerCells.length : data.length)
-      ) {
+      if (errors.length > 0 || hasJoinedRows(data, delimiter, headerCells.length)) {
         throw new UserError(
           `Row ${rowNumber} has a stray quotation mark ("), so the rows after it cannot be read. Remove the mark and try again.`,
         );
       }
       const cells = data.map(trimCell);
-      if (hasHeader && rowNumber === firstRowNumber) headerCells = cells;
-      if (rowNumber < firstRowNumber || isHeaderRow(cells, headerCells)) return;
+      if (rowNumber === headerRowNumber) headerCells = cells;
+      if (rowNumber <= headerRowNumber || isHeaderRow(cells, headerCells)) return;
       if (isBlankRow(cells) || isTotalRow(cells)) return;
       if (rows.length === MAX_ROW_COUNT) {
         throw new UserError(

@@ -3,7 +3,7 @@ import { getIdentityKey } from '../text';
 import type { CalendarDate } from '../time';
 import { type CellParser, getCellText, Rejection } from './cells';
 import { createPenResolver, parseNameCell, parseTagCell } from './identifiers';
-import { isNoteRow } from './rowKinds';
+import { createRowValidator } from './rowKinds';
 import type {
   HerdReading,
   HerdRow,
@@ -27,7 +27,7 @@ export interface CellParsers {
 
 type Identity = Pick<ImportedAnimal, 'tag' | 'eid'>;
 
-/** Reads each row into an animal or a skipped row. Of rows that share a tag or EID, the first wins. */
+/** Reads each row as an animal or a skipped row. Of rows with one tag or EID, the first is kept. */
 export function readAnimals(
   { headers, rows }: HerdTable,
   columns: ImportColumns,
@@ -39,6 +39,7 @@ export function readAnimals(
   const rowNumbersByTagKey = new Map<string, number>();
   const rowNumbersByEid = new Map<string, number>();
   const resolvePenSpelling = createPenResolver();
+  const validateRow = createRowValidator({ headers, rows });
 
   function addRejection(
     row: HerdRow,
@@ -123,18 +124,9 @@ export function readAnimals(
   }
 
   for (const row of rows) {
-    const cause = findMalformedRowCause(row.cells, headers.length);
+    const cause = validateRow(row);
     const identity = cause === null ? readIdentity(row) : skipRow(row, null, cause);
     if (identity !== null) animals.push(readAnimal(row, identity));
   }
   return { animals, rejectedRows };
-}
-
-function findMalformedRowCause(cells: readonly string[], columnCount: number): string | null {
-  if (cells.slice(columnCount).some(Boolean)) {
-    return 'This row has more values than there are columns. Look for an extra comma or semicolon.';
-  }
-  return columnCount > 1 && isNoteRow(cells)
-    ? 'This row is a note or heading, not an animal.'
-    : null;
 }

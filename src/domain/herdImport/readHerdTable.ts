@@ -51,7 +51,7 @@ function findSexAmbiguity(animals: readonly ImportedAnimal[]): Ambiguity | undef
   };
 }
 
-/** Reads the animals of table. Call it again with the user's answers to the ambiguities in options. */
+/** Reads the animals of table. To resolve an ambiguity, call again with the answer in options. */
 export function readHerdTable(table: HerdTable, options: ImportOptions): HerdReading {
   const { headers, rows } = table;
   const columns = matchColumns(headers, options.columns);

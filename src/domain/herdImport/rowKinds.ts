@@ -1,3 +1,6 @@
+import { findMax, groupBy } from '../collections';
+import type { HerdRow, HerdTable } from './types';
+
 const TOTAL_LABEL_PATTERNS = [
   /^(grand |sub-?)?(totals?|sum|count|average|avg)( (animals|head|cows|cattle|records))?([\s:=]+[\d.,]*( [a-z]+)?)?$/i,
   /\s(sub-?)?total:?$/i,
@@ -5,10 +8,14 @@ const TOTAL_LABEL_PATTERNS = [
 ];
 const TOTAL_VALUE_PATTERN = /^[\d\s.,'-]+(kg|lbs?)?$/i;
 const RULE_PATTERN = /^[-=_]*$/;
-const NOTE_PATTERN = /^(# |\/\/|\* )|: |^(pen|group|page) |\p{L}{2,} \p{L}{2,} /iu;
+const NOTE_PATTERNS = [/^\D+$/, /^(# |\/\/|\* |(pen|group|page) )/i, /: /, /\p{L}{2} \p{L}{2,} /u];
 
 function isTotalLabel(cell: string): boolean {
   return TOTAL_LABEL_PATTERNS.some((pattern) => pattern.test(cell));
+}
+
+function isNote(cell: string): boolean {
+  return NOTE_PATTERNS.some((pattern) => pattern.test(cell));
 }
 
 /** Whether every cell is empty or part of a horizontal rule. */
@@ -16,10 +23,12 @@ export function isBlankRow(cells: readonly string[]): boolean {
   return cells.every((cell) => RULE_PATTERN.test(cell));
 }
 
-/** Whether the row starts with a label such as "Total: 3" and otherwise holds only figures. */
+/** Whether the row starts with "Total:", or holds only figures after a label such as "Average". */
 export function isTotalRow(cells: readonly string[]): boolean {
+  const firstCell = cells.find(Boolean) ?? '';
+  if (!isTotalLabel(firstCell)) return false;
   return (
-    isTotalLabel(cells.find(Boolean) ?? '') &&
+    firstCell.includes(':') ||
     cells.every((cell) => cell === '' || isTotalLabel(cell) || TOTAL_VALUE_PATTERN.test(cell))
   );
 }
@@ -34,6 +43,22 @@ export function isHeaderRow(cells: readonly string[], headerCells: readonly stri
 }
 
 /** Whether the only filled cell is prose or a section heading, such as "Printed by Sam". */
-export function isNoteRow(cells: readonly string[]): boolean {
-  return cells.every((cell, index) => (index === 0 ? NOTE_PATTERN.test(cell) : cell === ''));
+function isNoteRow(cells: readonly string[]): boolean {
+  return cells.every((cell, index) => (index === 0 ? isNote(cell) : cell === ''));
+}
+
+/** Returns a function that gives the cause for skipping a row of table, or null. */
+export function createRowValidator({ headers, rows }: HerdTable): (row: HerdRow) => string | null {
+  const rowsByCellCount = groupBy(rows, (row) => row.cells.length);
+  const [usualCellCount] = findMax(rowsByCellCount, ([, group]) => group.length) ?? [0];
+  // An unquoted delimiter shifts the later cells, even if the cell that overflows is empty.
+  const maxCellCount = Math.max(headers.length, usualCellCount);
+  return ({ cells }) => {
+    if (cells.length > maxCellCount || cells.slice(headers.length).some(Boolean)) {
+      return 'This row has more values than there are columns. Look for an extra comma or semicolon.';
+    }
+    return headers.length > 1 && isNoteRow(cells)
+      ? 'This row looks like a note or heading, not an animal.'
+      : null;
+  };
 }
