@@ -1,9 +1,11 @@
-// Expo compiles only this file. The tsx hook lets it load the TypeScript plugins.
+// Expo compiles only this file. The tsx hook lets it import the TypeScript plugins.
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withAndroidBackupRules } from './plugins/withAndroidBackupRules';
+import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 
 const APPLICATION_ID = 'app.penside';
 const BUILD_NUMBER = 1;
@@ -13,7 +15,7 @@ const ICON_BACKGROUND_COLOR = '#0A0A0A';
 export function createAppConfig(rootDirectory: string): ExpoConfig {
   const assetDirectory = `${rootDirectory}/assets`;
 
-  return {
+  const config: ExpoConfig = {
     name: 'Penside',
     slug: 'penside',
     scheme: 'penside',
@@ -23,6 +25,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
     experiments: { reactCompiler: true },
+    updates: { enabled: false },
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(BUILD_NUMBER),
@@ -42,9 +45,6 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
-      // Mods run in reverse order, so this entry must precede expo-notifications.
-      `${rootDirectory}/plugins/withoutPushEntitlement.ts`,
-      `${rootDirectory}/plugins/withAndroidBackupRules.ts`,
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png` }],
       [
         'expo-image-picker',
@@ -66,6 +66,9 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       ],
     ],
   };
+
+  // Mods run in reverse order of registration, so these run after those of config.plugins.
+  return withoutPushEntitlement(withAndroidBackupRules(config));
 }
 
 /** Release builds refuse cleartext traffic, so every request to an HTTP address would fail. */

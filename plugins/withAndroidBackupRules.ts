@@ -37,7 +37,5 @@ const withManifestAttributes: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const withAndroidBackupRules: ConfigPlugin = (config) =>
+export const withAndroidBackupRules: ConfigPlugin = (config) =>
   withManifestAttributes(withRuleFiles(config));
-
-export default withAndroidBackupRules;

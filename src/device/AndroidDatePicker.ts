@@ -9,7 +9,7 @@ import type { DatePickerProps } from '@/services/datePicker';
 import { clampToBounds, getBounds } from './datePickerBounds';
 import { locale } from './locale';
 
-/** Resolves to null when the user cancels, or when the app has no activity to show the dialog in. */
+/** Resolves to null when the user cancels, or when no activity can show the dialog. */
 function openDialog(options: AndroidNativeProps): Promise<Date | null> {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({

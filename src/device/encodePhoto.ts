@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 const MAX_EDGE_PX = 1280;
 const JPEG_QUALITY = 0.8;
 
-/** Writes the image at uri as a downscaled temporary JPEG. Decoding drops EXIF data, GPS included. */
+/** Writes the image at uri as a downscaled temporary JPEG. Decoding drops EXIF and GPS data. */
 export async function encodePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded camera image holds tens of megabytes until it is released.

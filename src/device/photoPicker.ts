@@ -17,7 +17,7 @@ async function encodePickedPhoto(result: ImagePicker.ImagePickerResult): Promise
   return { status: 'picked', uri };
 }
 
-/** On Android 9 and earlier, launchCameraAsync also requests storage access and rejects without it. */
+/** On Android 9 and earlier, launchCameraAsync rejects when storage access is denied. */
 function isPermissionError(error: unknown): boolean {
   return (
     error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
