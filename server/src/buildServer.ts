@@ -22,7 +22,7 @@ import type { Stores } from './stores';
 const MAX_BODY_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 30_000;
 // The API promises that a write shows within 5 seconds.
-const DEFAULT_CACHE_TTL_MS = 4000;
+const DEFAULT_CACHE_TTL_MS = 4500;
 
 export interface ServerOptions {
   stores: Stores;
@@ -30,7 +30,7 @@ export interface ServerOptions {
   /** Writes per client address, over all write routes together. */
   rateLimitPerMinute?: number;
   trustProxy?: boolean | string[];
-  /** How long a board or leaderboard is reused. 0 disables caching. */
+  /** The maximum age of a board or leaderboard. */
   cacheTtlMs?: number;
   /** Receives JSON log lines. Nothing is logged without it. */
   logStream?: LogStream;

@@ -5,6 +5,7 @@ import { createBatchWriter } from './batchWriter';
 function createManualWriter() {
   const batches: { items: string[]; resolve: () => void; reject: (error: Error) => void }[] = [];
   const writeItem = createBatchWriter<string>(
+    1,
     (items) => new Promise((resolve, reject) => batches.push({ items, resolve, reject })),
   );
   return { batches, writeItem };

@@ -1,24 +1,38 @@
+interface PendingWrite<Item> {
+  item: Item;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
 /**
- * Returns a function that writes one item. Items that arrive during a write form the next batch, so
- * an idle writer adds no delay and a busy one shares each commit. The promise of an item settles
- * with the write of its batch.
+ * Returns a function that writes one item. While maxConcurrency batches are being written, new items
+ * collect into the next one, so an idle writer adds no delay and a busy one shares each commit.
+ * The promise of an item settles with the write of its batch.
  */
 export function createBatchWriter<Item>(
+  maxConcurrency: number,
   writeBatch: (items: Item[]) => Promise<void>,
 ): (item: Item) => Promise<void> {
-  let pendingItems: Item[] = [];
-  let lastWrite = Promise.resolve();
+  const pendingWrites: PendingWrite<Item>[] = [];
+  let workerCount = 0;
 
-  function writePendingItems(): Promise<void> {
-    const items = pendingItems;
-    pendingItems = [];
-    return writeBatch(items);
+  async function drainPendingWrites(): Promise<void> {
+    workerCount += 1;
+    while (pendingWrites.length > 0) {
+      const batch = pendingWrites.splice(0);
+      try {
+        await writeBatch(batch.map(({ item }) => item));
+        batch.forEach(({ resolve }) => resolve());
+      } catch (error) {
+        batch.forEach(({ reject }) => reject(error));
+      }
+    }
+    workerCount -= 1;
   }
 
-  return (item) => {
-    const isFirstOfBatch = pendingItems.length === 0;
-    pendingItems.push(item);
-    if (isFirstOfBatch) lastWrite = lastWrite.then(writePendingItems, writePendingItems);
-    return lastWrite;
-  };
+  return (item) =>
+    new Promise((resolve, reject) => {
+      pendingWrites.push({ item, resolve, reject });
+      if (workerCount < maxConcurrency) void drainPendingWrites();
+    });
 }

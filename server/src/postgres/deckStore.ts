@@ -1,7 +1,7 @@
 import {
   DECK_SIZE,
   type Deck,
-  type DeckQuestion,
+  deckSchema,
   drawDeck,
   type Monograph,
   type Question,
@@ -16,7 +16,7 @@ const QUESTION_COLUMNS =
   'stem, options, answer_index AS "answerIndex", explanation, monograph_id AS "monographId"';
 
 async function findDeck(connection: Queryable, date: string): Promise<Deck | null> {
-  const { rows } = await connection.query<DeckQuestion & { origin: string }>(
+  const { rows } = await connection.query<{ origin: string }>(
     `SELECT origin, question_id AS id, question_order AS "order", ${QUESTION_COLUMNS}
      FROM deck_questions WHERE deck_date = $1 ORDER BY question_order`,
     [date],
@@ -25,7 +25,7 @@ async function findDeck(connection: Queryable, date: string): Promise<Deck | nul
     rows.filter((row) => row.origin === origin),
   );
   const questions = candidates.find((candidate) => candidate.length === DECK_SIZE);
-  return questions ? { date, questions } : null;
+  return questions ? deckSchema.parse({ date, questions }) : null;
 }
 
 async function drawAndStoreDeck(transaction: Queryable, date: string): Promise<Deck> {

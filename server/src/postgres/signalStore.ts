@@ -2,7 +2,9 @@ import type { CounterKey, SignalCount, SignalStore } from '../stores';
 import { createBatchWriter } from './batchWriter';
 import type { Database } from './database';
 
-// ORDER BY makes every instance lock rows in the same order, which rules out a deadlock.
+const MAX_CONCURRENT_BATCHES = 4;
+
+// ORDER BY makes every batch lock rows in the same order, which rules out a deadlock.
 const INCREMENT_COUNTERS_SQL = `
   INSERT INTO signal_counts (district_key, iso_week, diagnosis, severity, report_count)
   SELECT "districtKey", "isoWeek", diagnosis, severity, count(*)
@@ -21,7 +23,7 @@ const LIST_COUNTS_SQL = `
 export function createSignalStore(database: Database): SignalStore {
   return {
     // Without batches, reports of one outbreak would queue on one row lock, a commit at a time.
-    incrementCounter: createBatchWriter<CounterKey>(async (keys) => {
+    incrementCounter: createBatchWriter<CounterKey>(MAX_CONCURRENT_BATCHES, async (keys) => {
       await database.query(INCREMENT_COUNTERS_SQL, [JSON.stringify(keys)]);
     }),
 

@@ -38,8 +38,9 @@ async function findServableDeck(
 export const drillRoutes: FastifyPluginCallbackZod<RouteOptions> = (server, options, done) => {
   const { stores, clock } = options;
   const leaderboardCache = createResponseCache(options);
+  // No lifetime, so that every instance switches to a published deck at once.
+  const deckCache = createResponseCache({ clock, cacheTtlMs: 0 });
 
-  // Not cached, so that every instance switches to a published deck at the same instant.
   server.get(
     '/drill/deck',
     {
@@ -53,11 +54,13 @@ export const drillRoutes: FastifyPluginCallbackZod<RouteOptions> = (server, opti
         },
       },
     },
-    async (request) => {
+    (request, reply) => {
       const { date } = request.query;
-      const deck = await findServableDeck(stores.decks, date, clock.getNow());
-      if (!deck) throw new ApiError('not_found', `date: no deck exists for ${date}`);
-      return deck;
+      return deckCache.sendJson(reply, date, async () => {
+        const deck = await findServableDeck(stores.decks, date, clock.getNow());
+        if (!deck) throw new ApiError('not_found', `date: no deck exists for ${date}`);
+        return deck;
+      });
     },
   );
 
