@@ -3,6 +3,40 @@ process.env.TZ = 'America/Chicago';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+// Prefixes of the packages that publish only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'react-error-boundary',
+  'd3-',
+  'internmap',
+  'cookie',
+  'fastify-type-provider-zod',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(.*/node_modules/)?(${TRANSFORMED_PACKAGES.join('|')}))`,
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** Every platform runs the device modules, the acceptance checks and the record screens. */
+function createPlatformProject(platform, extraAppDirectories) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/src/**/*.test.tsx',
+      ...['acceptance', 'records', ...extraAppDirectories].map(
+        (directory) => `<rootDir>/test/app/${directory}/*.test.tsx`,
+      ),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.ts'],
+    moduleNameMapper,
+    transformIgnorePatterns,
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -10,11 +44,11 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,test,contract,content,plugins}/**/*.test.ts'],
-      transformIgnorePatterns: [
-        '/node_modules/(?!(d3-.*|internmap|cookie|fastify-type-provider-zod)/)',
-      ],
       moduleNameMapper,
+      transformIgnorePatterns,
     },
     '<rootDir>/server/jest.config.js',
+    createPlatformProject('ios', ['herd', 'today', 'reference']),
+    createPlatformProject('android', ['signal', 'dosing', 'files']),
   ],
 };

@@ -1,0 +1,66 @@
+import type { Drug } from '@penside/contract';
+
+import { getLabelPeriods } from './label';
+import { getSearchKey } from '../text';
+import { HOUR_MS } from '../time';
+import type { Treatment } from '../treatment';
+
+/** A gap within these multiples of the label's interval counts as on time. */
+export const INTERVAL_TOLERANCE = { min: 0.75, max: 1.5 };
+const MIN_SERIES_GAP_HOURS = 24;
+
+type Dose = Pick<Treatment, 'givenAt' | 'quarters'>;
+
+/** The other doses that count with one dose, each list nearest first. */
+export interface DoseSeries {
+  earlierDoses: Treatment[];
+  laterDoses: Treatment[];
+}
+
+/** A free-text drug counts too when its name contains an ingredient or a brand of drug. */
+function sharesIngredient({ drugName }: Treatment, drug: Drug): boolean {
+  const nameKey = getSearchKey(drugName);
+  return [drug.genericName, ...drug.ingredients, ...drug.brandNames].some((name) =>
+    nameKey.includes(getSearchKey(name)),
+  );
+}
+
+/** Tubes count per quarter, and apart from doses by any other route. */
+function sharesTarget(treatment: Treatment, { quarters }: Dose): boolean {
+  if (quarters.length === 0) return treatment.quarters.length === 0;
+  return quarters.some((quarter) => treatment.quarters.includes(quarter));
+}
+
+/** A dose that comes later than this after the one before starts a new series. */
+function getMaxGapMs(drug: Drug): number {
+  const { milkHours, meatDays } = getLabelPeriods(drug);
+  const intervalHours = (drug.intervalHours ?? 0) * INTERVAL_TOLERANCE.max;
+  return (
+    Math.max(MIN_SERIES_GAP_HOURS, intervalHours, milkHours ?? 0, (meatDays ?? 0) * 24) * HOUR_MS
+  );
+}
+
+function takeUntilGap(treatments: Treatment[], startAt: number, maxGapMs: number): Treatment[] {
+  const gapIndex = treatments.findIndex(
+    ({ givenAt }, index) =>
+      Math.abs(givenAt - (treatments[index - 1]?.givenAt ?? startAt)) >= maxGapMs,
+  );
+  return gapIndex === -1 ? treatments : treatments.slice(0, gapIndex);
+}
+
+/** The doses in history, within a course or not, whose label withdrawals chain to that of dose. */
+export function findDoseSeries(drug: Drug, dose: Dose, history: readonly Treatment[]): DoseSeries {
+  const maxGapMs = getMaxGapMs(drug);
+  const relatedDoses = history
+    .filter((treatment) => sharesTarget(treatment, dose) && sharesIngredient(treatment, drug))
+    .sort((left, right) => left.givenAt - right.givenAt);
+  const earlierDoses = relatedDoses.filter(({ givenAt }) => givenAt <= dose.givenAt).reverse();
+  // A later extralabel dose already has the vet's own times, so it does not change this one.
+  const laterDoses = relatedDoses.filter(
+    ({ givenAt, isExtralabel }) => givenAt > dose.givenAt && !isExtralabel,
+  );
+  return {
+    earlierDoses: takeUntilGap(earlierDoses, dose.givenAt, maxGapMs),
+    laterDoses: takeUntilGap(laterDoses, dose.givenAt, maxGapMs),
+  };
+}
