@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeContext';
+
+import { Column } from './Layout';
+import { ScreenFooter, useBottomInset } from './ScreenFooter';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** The footer's buttons, each with a key. */
+  footer?: ReactNode;
+  /** Fixed under the header. */
+  banner?: ReactNode;
+  children: ReactNode;
+}
+
+/** A header and a footer around content that scrolls by itself, such as a list. */
+export function Screen({ footer, banner, children, ...header }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      <ScreenHeader {...header} />
+      {banner}
+      <Column fill>{children}</Column>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+/** The contentContainerStyle of a screen's scroll view or list. */
+export function useContentStyle(): ViewStyle {
+  return { flexGrow: 1, padding: SPACING.lg, paddingBottom: SPACING.xl + useBottomInset() };
+}
+
+interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function ScrollScreen({
+  children,
+  refreshControl,
+  scrollRef,
+  ...props
+}: ScrollScreenProps): ReactNode {
+  const contentStyle = useContentStyle();
+  return (
+    <Screen {...props}>
+      <ScrollView
+        ref={scrollRef}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+        contentContainerStyle={[contentStyle, { gap: SPACING.md }]}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/ThemeContext';
+
+import type { DialogChoice, DialogRequest } from './FeedbackContext';
+import { Button } from '../Button';
+import { Column } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+interface Props {
+  request: DialogRequest;
+  onChoose: (choice: DialogChoice) => void;
+}
+
+export function ChoiceDialog({ request, onChoose }: Props): ReactNode {
+  const styles = useStyles();
+  const { title, message, warnings = [], cause, confirmLabel, alternativeLabel } = request;
+  return (
+    <Dialog visible onDismiss={() => onChoose('cancel')} style={styles.dialog}>
+      <Column role="dialog" aria-label={title} style={styles.body}>
+        <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {message && <Text color="textSecondary">{message}</Text>}
+          {warnings.length > 0 && <Notice tone="error" message={warnings.join('\n')} />}
+          {cause && (
+            <Text variant="caption" color="textHint">
+              {cause}
+            </Text>
+          )}
+        </ScrollView>
+        <Column gap="sm" style={styles.actions}>
+          {alternativeLabel && (
+            <Button label={alternativeLabel} onPress={() => onChoose('alternative')} />
+          )}
+          {confirmLabel && (
+            <Button
+              label={confirmLabel}
+              variant={request.isDestructive ? 'destructive' : 'primary'}
+              onPress={() => onChoose('confirm')}
+            />
+          )}
+          <Button
+            label={request.cancelLabel ?? (confirmLabel ? 'Cancel' : 'OK')}
+            variant="secondary"
+            onPress={() => onChoose('cancel')}
+          />
+        </Column>
+      </Column>
+    </Dialog>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    maxHeight: '88%',
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+    backgroundColor: colors.overlay,
+  },
+  body: { flexShrink: 1 },
+  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
+  actions: { padding: SPACING.xl, paddingTop: SPACING.lg },
+}));

@@ -1,0 +1,48 @@
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SIZE, SPACING } from '@/theme/metrics';
+
+import { InvalidFieldsContext } from './InvalidFieldsContext';
+import { Screen, type ScreenProps, useContentStyle } from '../Screen';
+import { FOOTER_HEIGHT } from '../ScreenFooter';
+
+function measureTop(field: View, container: View): Promise<number> {
+  return new Promise((resolve) => field.measureLayout(container, (_left, top) => resolve(top)));
+}
+
+/** Keeps the focused field and the footer above the keyboard, and scrolls to the first error. */
+export function FormScreen({
+  submitCount,
+  children,
+  ...props
+}: ScreenProps & { submitCount: number }): ReactNode {
+  const contentStyle = useContentStyle();
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const contentRef = useRef<View>(null);
+  const [invalidFields] = useState(() => new Set<View>());
+
+  useEffect(() => {
+    const content = contentRef.current;
+    if (submitCount === 0 || !content || invalidFields.size === 0) return;
+    void Promise.all(Array.from(invalidFields, (field) => measureTop(field, content))).then(
+      (tops) => scrollRef.current?.scrollTo({ y: Math.min(...tops) }),
+    );
+  }, [submitCount, invalidFields]);
+
+  return (
+    <Screen {...props}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={FOOTER_HEIGHT + SIZE.control}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      >
+        <View ref={contentRef} collapsable={false} style={{ gap: SPACING.md }}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}

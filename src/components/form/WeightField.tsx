@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { parseDecimal } from '@/domain/decimal';
+import { DAY_MS, getLocalDate } from '@/domain/time';
+import { formatDate } from '@/domain/timeFormat';
+import { convertToStored, formatWeight, type WeightUnit } from '@/domain/units';
+import { useTimeFormat } from '@/services/NowContext';
+
+import { FieldHint } from './LabeledField';
+import { NumberField, type TextFieldProps } from './TextField';
+import { Column } from '../Layout';
+import { Text } from '../Text';
+
+const STALE_WEIGHT_DAYS = 30;
+
+export function WeightDate({ weighedAt }: { weighedAt: number }): ReactNode {
+  const format = useTimeFormat();
+  const text = `Weighed ${formatDate(getLocalDate(weighedAt), format)}`;
+  if (format.now - weighedAt <= STALE_WEIGHT_DAYS * DAY_MS) return <FieldHint>{text}</FieldHint>;
+  return (
+    <Text
+      variant="caption"
+      weight="medium"
+      color="warning"
+    >{`${text}, over ${STALE_WEIGHT_DAYS} days ago`}</Text>
+  );
+}
+
+/** The typed weight in the other unit, since 1400 lb typed as kg more than doubles a dose. */
+export function WeightConversion({ text, unit }: { text: string; unit: WeightUnit }): ReactNode {
+  const weight = parseDecimal(text);
+  if (weight === null) return null;
+  return (
+    <FieldHint>
+      = {formatWeight(convertToStored(weight, unit), unit === 'kg' ? 'lb' : 'kg')}
+    </FieldHint>
+  );
+}
+
+interface Props extends Omit<TextFieldProps, 'hint'> {
+  weightUnit: WeightUnit;
+  /** When the prefilled weight was measured. Omitted once the user has changed it. */
+  weighedAt?: number;
+}
+
+export function WeightField({ weightUnit, weighedAt, ...props }: Props): ReactNode {
+  return (
+    <NumberField
+      hint={
+        <Column>
+          <WeightConversion text={props.value} unit={weightUnit} />
+          {weighedAt !== undefined && <WeightDate weighedAt={weighedAt} />}
+        </Column>
+      }
+      {...props}
+    />
+  );
+}
