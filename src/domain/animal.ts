@@ -118,3 +118,10 @@ export function resolvePen(typedPen: string, pens: readonly string[]): string {
   const existingPen = [UNASSIGNED_PEN, ...pens].find((pen) => getIdentityKey(pen) === key);
   return existingPen ?? collapseWhitespace(typedPen);
 }
+
+/** Sets one field of several animals. */
+export type AnimalChange = { animalIds: readonly string[] } & (
+  | { field: 'penGroup'; value: string }
+  | { field: 'isQuarantined'; value: boolean }
+  | { field: 'disposition'; value: Disposition }
+);

@@ -2,6 +2,7 @@ import { CASE_SYSTEMS, type CaseSystem, severitySchema } from '@penside/contract
 import { z } from 'zod';
 
 import { idSchema } from './animal';
+import { capitalizeText } from './text';
 import { calendarDateSchema, instantSchema } from './time';
 
 export const OUTCOMES = ['recovered', 'chronic', 'culled', 'died'] as const;
@@ -25,6 +26,12 @@ export type Case = z.infer<typeof caseSchema>;
 
 export function isCaseOpen({ closedAt }: Pick<Case, 'closedAt'>): boolean {
   return closedAt === null;
+}
+
+/** The final diagnosis of a closed case, and the body system of an open one. */
+export function getCaseTitle(clinicalCase: Case): string {
+  const diagnosis = isCaseOpen(clinicalCase) ? null : clinicalCase.finalDiagnosis;
+  return diagnosis ?? capitalizeText(clinicalCase.bodySystem);
 }
 
 export const SIGNS_BY_SYSTEM: Record<CaseSystem, string[]> = {

@@ -1,50 +1,53 @@
 import {
-  type Deck,
+  deckSchema,
   type DeckQuestion,
   getIsoWeek,
   type Leaderboard,
   nicknameSchema,
   MAX_NICKNAME_LENGTH,
 } from '@penside/contract';
+import { z } from 'zod';
 
+import { idSchema } from './animal';
 import { sumNumbers } from './decimal';
-import { SECOND_MS } from './time';
+import { calendarDateSchema, instantSchema, SECOND_MS } from './time';
 
 export const QUESTION_SECONDS = 30;
 export const QUESTION_DURATION_MS = QUESTION_SECONDS * SECOND_MS;
 
 /** `offline` plays the bundled deck, and does not use up the day's ranked attempt. */
-export type DrillMode = 'ranked' | 'practice' | 'offline';
+const DRILL_MODES = ['ranked', 'practice', 'offline'] as const;
+export type DrillMode = (typeof DRILL_MODES)[number];
 export const DRILL_MODE_LABELS: Record<DrillMode, string> = {
   ranked: 'Ranked',
   practice: 'Practice',
   offline: 'Offline deck, not ranked',
 };
 
-export interface DrillAnswer {
+const answerSchema = z.object({
   /** Null when the time ran out. */
-  optionIndex: number | null;
-  durationMs: number;
-}
+  optionIndex: z.int().nullable(),
+  durationMs: z.int().nonnegative(),
+});
+export type DrillAnswer = z.infer<typeof answerSchema>;
 
-export interface AttemptSummary {
-  id: string;
+export const drillAttemptSchema = z.object({
+  id: idSchema,
   /** The deck's UTC date, which an attempt keeps across midnight. */
-  date: string;
-  mode: DrillMode;
-  score: number;
-  durationMs: number;
-  nickname: string;
+  date: calendarDateSchema,
+  mode: z.enum(DRILL_MODES),
+  score: z.int().nonnegative(),
+  durationMs: z.int().nonnegative(),
+  nickname: z.string(),
   /** `unsent` is a ranked result that the server has not acknowledged. */
-  status: 'playing' | 'unsent' | 'finished';
-  startedAt: number;
-}
-
-export interface DrillAttempt extends AttemptSummary {
-  questions: Deck['questions'];
+  status: z.enum(['playing', 'unsent', 'finished']),
+  startedAt: instantSchema,
+  questions: deckSchema.shape.questions,
   /** In question order. Shorter than questions when the attempt was abandoned. */
-  answers: DrillAnswer[];
-}
+  answers: z.array(answerSchema),
+});
+export type DrillAttempt = z.infer<typeof drillAttemptSchema>;
+export type AttemptSummary = Omit<DrillAttempt, 'questions' | 'answers'>;
 
 export function getRemainingSeconds(elapsedMs: number): number {
   return Math.ceil((QUESTION_DURATION_MS - clampDuration(elapsedMs)) / SECOND_MS);
@@ -84,6 +87,17 @@ export function calculateTotals({
     ),
     correctCount: points.filter((value) => value > 0).length,
   };
+}
+
+/** The mode of the next attempt at the deck of deckDate, which is null when none was fetched. */
+export function getNextMode(
+  attempts: readonly AttemptSummary[],
+  deckDate: string | null,
+): DrillMode {
+  if (deckDate === null) return 'offline';
+  return attempts.some(({ mode, date }) => mode === 'ranked' && date === deckDate)
+    ? 'practice'
+    : 'ranked';
 }
 
 /** Practice repeats a deck whose answers the user has seen, so it sets no record. */

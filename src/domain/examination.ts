@@ -3,11 +3,16 @@ import { z } from 'zod';
 import { BCS_RANGE, bcsSchema, idSchema, WEIGHT_RANGE_KG, weightKgSchema } from './animal';
 import { findMax } from './collections';
 import { roundDecimal } from './decimal';
+import { capitalizeText } from './text';
 import { instantSchema } from './time';
 import { type DisplayUnit, formatDisplayValue, formatMeasurement, type Units } from './units';
 
 export const HYDRATION_LEVELS = ['normal', 'mild', 'moderate', 'severe'] as const;
 export type Hydration = (typeof HYDRATION_LEVELS)[number];
+
+export function formatHydration(hydration: Hydration): string {
+  return hydration === 'normal' ? 'Normal hydration' : `${capitalizeText(hydration)} dehydration`;
+}
 
 export const examinationSchema = z.object({
   id: idSchema,

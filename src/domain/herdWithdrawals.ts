@@ -1,4 +1,3 @@
-import type { AnimalSummary } from './animal';
 import { groupBy } from './collections';
 import { sortNaturally } from './text';
 import { HOUR_MS } from './time';
@@ -13,8 +12,7 @@ import {
 
 export const CLEARING_WINDOW_HOURS = 48;
 
-export interface AnimalWithdrawal {
-  animal: AnimalSummary;
+export interface AnimalWithdrawal extends TreatedAnimal {
   withdrawal: Withdrawal;
 }
 
@@ -28,7 +26,7 @@ export function getHerdWithdrawals(
   return new Map(
     treatedAnimals.map(({ animal, treatments }) => [
       animal.id,
-      { animal, withdrawal: getWithdrawal(animal, treatments, now) },
+      { animal, treatments, withdrawal: getWithdrawal(animal, treatments, now) },
     ]),
   );
 }

@@ -9,8 +9,10 @@ import {
   countDaysBetween,
   getLocalDate,
   getWeekEnd,
+  HOUR_MS,
   instantSchema,
 } from './time';
+import { type Course, formatCourseDose } from './treatment';
 
 export const taskSchema = z.object({
   id: idSchema,
@@ -42,6 +44,24 @@ export function createTask(fields: Pick<Task, 'id' | 'source'> & Partial<Task>):
     isSkipped: false,
     ...fields,
   };
+}
+
+/** A task for each dose of course after the first. */
+export function createDoseTasks(
+  { id: courseId, animalId, doseCount, intervalHours }: Course,
+  firstDoseAt: number,
+  createUuid: () => string,
+): Task[] {
+  return Array.from({ length: doseCount - 1 }, (_, index) =>
+    createTask({
+      id: createUuid(),
+      source: 'dose',
+      animalId,
+      courseId,
+      doseNumber: index + 2,
+      dueAt: firstDoseAt + (index + 1) * intervalHours * HOUR_MS,
+    }),
+  );
 }
 
 /** A task with the fields of its animal, case and course that lists show. */
@@ -96,8 +116,7 @@ export function groupTasks(tasks: readonly ListedTask[], today: CalendarDate): G
 }
 
 export function getTaskTitle(task: ListedTask): string {
-  if (task.source === 'dose')
-    return `Dose ${task.doseNumber} of ${task.courseDoseCount} for ${task.tag}`;
+  if (task.source === 'dose') return `${formatCourseDose(task)} for ${task.tag}`;
   return task.title ?? `Recheck ${task.tag}`;
 }
 

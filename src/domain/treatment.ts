@@ -102,3 +102,10 @@ export function formatDose({ dose, doseUnit }: Pick<Treatment, 'dose' | 'doseUni
 export function formatRouteAndSite({ route, site, quarters }: Treatment): string {
   return [route, site, ...quarters].filter(Boolean).join(', ');
 }
+
+export function formatCourseDose({
+  doseNumber,
+  courseDoseCount,
+}: Pick<TrackedTreatment, 'doseNumber' | 'courseDoseCount'>): string | null {
+  return doseNumber === null ? null : `Dose ${doseNumber} of ${courseDoseCount}`;
+}

@@ -60,7 +60,10 @@ export interface Withdrawal {
 }
 
 /** Null while the milk time is not established or waits for a calving. */
-export function getClearAt(treatment: WithdrawalTreatment, product: Product): number | null {
+export function getClearAt(
+  treatment: Omit<WithdrawalTreatment, 'remainingDoseCount'>,
+  product: Product,
+): number | null {
   const { givenAt, milkHours, minDryDays, calvedAt, meatDays } = treatment;
   if (product === 'meat') return givenAt + meatDays * DAY_MS;
   if (milkHours === null) return null;
@@ -92,6 +95,11 @@ export function getTreatmentHold(
 
 export function isHoldActive({ kind }: Hold): boolean {
   return kind === 'timed' || kind === 'dosesRemaining' || kind === 'awaitingCalving';
+}
+
+/** Whether the product cannot be sold: an active hold, or a milk time that is not established. */
+export function isHoldRestricting(hold: Hold): hold is Extract<Hold, { treatment: unknown }> {
+  return isHoldActive(hold) || hold.kind === 'notEstablished';
 }
 
 function selectStrongerHold(left: Hold, right: Hold): Hold {

@@ -3,6 +3,7 @@ import { getLocalDate } from './time';
 import { formatClearTime, formatCountdown, formatDate, type TimeFormat } from './timeFormat';
 import {
   type Hold,
+  isHoldRestricting,
   type Product,
   PRODUCTS,
   type Withdrawal,
@@ -12,6 +13,7 @@ import {
 export const DO_NOT_SHIP_TEXT = 'DO NOT SHIP / DO NOT SELL';
 export const DIED_TEXT = 'Died: not for food';
 export const NOT_MILKED_TEXT = 'Not milked for sale';
+export const AWAITING_CALVING_TEXT = 'Until after calving';
 export const NO_MILK_TIME_TEXT = 'No milk time established';
 
 /** label and value read as one phrase: "Milk safe from" "Sun 10 Jan, 08:15". */
@@ -45,7 +47,7 @@ export function describeHold(product: Product, hold: Hold, format: TimeFormat): 
     case 'dosesRemaining':
       return { label: `${name} held:`, value: formatRemainingDoses(hold.treatment) };
     case 'awaitingCalving':
-      return { label: `${name} held:`, value: 'Until after calving' };
+      return { label: `${name} held:`, value: AWAITING_CALVING_TEXT };
     case 'died':
       return { label: `${name}:`, value: DIED_TEXT };
   }
@@ -58,7 +60,7 @@ export function formatHold(product: Product, hold: Hold, format: TimeFormat): st
 
 /** One line for each product that cannot be sold. */
 export function formatRestrictions(withdrawal: Withdrawal, format: TimeFormat): string[] {
-  return PRODUCTS.filter((product) => 'treatment' in withdrawal[product]).map((product) =>
+  return PRODUCTS.filter((product) => isHoldRestricting(withdrawal[product])).map((product) =>
     formatHold(product, withdrawal[product], format),
   );
 }
@@ -77,7 +79,7 @@ export function formatLongerHold(
   animalHold: Hold,
   format: TimeFormat,
 ): string | null {
-  if (!('treatment' in animalHold)) return null;
+  if (!isHoldRestricting(animalHold)) return null;
   const subject = `${capitalizeText(animalHold.treatment.drugName)} holds the ${product}`;
 
   if (animalHold.kind === 'timed') {
