@@ -1,0 +1,41 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { importAnimals } from '@/actions/importAnimals';
+import { pickHerdFile } from '@/actions/pickHerdFile';
+import { listRecentAnimalIds } from '@/db/animals';
+import { countOpenCases } from '@/db/cases';
+import { type HerdSnapshot, loadHerdSnapshot } from '@/db/herd';
+
+import { useActionContext } from './AppContext';
+import { type Mutation, RECORDS_KEY, useAction } from './records';
+
+export type { HerdFile } from '@/actions/pickHerdFile';
+
+export interface HerdData extends HerdSnapshot {
+  openCaseCounts: ReadonlyMap<string, number>;
+  recentAnimalIds: string[];
+}
+
+export function useHerdQuery(): UseQueryResult<HerdData> {
+  const { database } = useActionContext();
+  return useQuery({
+    queryKey: [...RECORDS_KEY, 'herd'],
+    queryFn: ({ client, queryKey }) =>
+      database.runTransaction(async (transaction) => ({
+        ...(await loadHerdSnapshot(transaction, client.getQueryData<HerdData>(queryKey))),
+        openCaseCounts: await countOpenCases(transaction),
+        recentAnimalIds: await listRecentAnimalIds(transaction),
+      })),
+    // The previous snapshot is kept so that a reload reads only the changed animals.
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+}
+
+export function usePickHerdFileMutation(): Mutation<typeof pickHerdFile> {
+  return useAction(pickHerdFile, []);
+}
+
+export function useImportAnimalsMutation(): Mutation<typeof importAnimals> {
+  return useAction(importAnimals);
+}
