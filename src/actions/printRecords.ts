@@ -1,5 +1,5 @@
-import { listAnimals, listPens } from '@/db/animals';
 import { findAnimalRecord } from '@/db/animalRecords';
+import { listAnimals, listPens } from '@/db/animals';
 import { listCases } from '@/db/cases';
 import type { SqlExecutor } from '@/db/database';
 import { loadSettings } from '@/db/settings';

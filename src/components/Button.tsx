@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
+import { useTheme } from '@/theme/ThemeContext';
 import { TONES } from '@/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 import { getTextStyle } from '@/theme/typography';
 
+import { Icon, type IconName } from './Icon';
 import type { PressHandler } from './feedback/FeedbackContext';
 import { useGuardedHandler } from './feedback/useGuardedHandler';
-import { Icon, type IconName } from './Icon';
 
 const VARIANT_TONES = {
   primary: TONES.solid,

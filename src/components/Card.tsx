@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeContext';
 import { type Tone, TONES } from '@/theme/colors';
 import { RADIUS, SPACING, type Spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 import { Column } from './Layout';
 

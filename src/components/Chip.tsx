@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { getLineHeight, getTextStyle, MAX_FONT_SCALE } from '@/theme/typography';
 
-import type { PressHandler } from './feedback/FeedbackContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { PressHandler } from './feedback/FeedbackContext';
 
 interface Props {
   label: string;

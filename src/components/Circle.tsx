@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SIZE } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 interface Props {
   size?: number;

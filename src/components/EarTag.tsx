@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg, Text as SvgText } from 'react-native-svg';
 
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 const TAG_PATH =

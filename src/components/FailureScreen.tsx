@@ -11,13 +11,12 @@ import { useContentStyle } from './Screen';
 import { Text } from './Text';
 
 interface Props {
-  title: string;
   error: unknown;
   onRetry: () => void;
 }
 
 /** Replaces the whole app after a failed start or a render error. It offers no reset. */
-export function FailureScreen({ title, error, onRetry }: Props): ReactNode {
+export function FailureScreen({ error, onRetry }: Props): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const isUserError = error instanceof UserError;
@@ -27,7 +26,7 @@ export function FailureScreen({ title, error, onRetry }: Props): ReactNode {
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
       <ScrollView contentContainerStyle={contentStyle}>
-        <EmptyState icon="alert-circle-outline" title={title} message={message}>
+        <EmptyState icon="alert-circle-outline" title="Penside hit a problem" message={message}>
           <Button label="Retry" onPress={onRetry} />
           {!isUserError && (
             <Text variant="caption" color="textHint" align="center" selectable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
 import { Circle } from './Circle';
 import { Icon } from './Icon';

@@ -4,8 +4,8 @@ import {
 } from '@react-native-vector-icons/material-design-icons';
 import type { ReactNode } from 'react';
 
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 
 export type IconName = MaterialDesignIconsIconName;
 

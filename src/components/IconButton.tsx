@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PressHandler } from './feedback/FeedbackContext';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import type { PressHandler } from './feedback/FeedbackContext';
 
 export interface IconAction {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { SPACING, type Spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 interface Props extends ViewProps {
   gap?: Spacing;

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 
-import type { PressHandler } from './feedback/FeedbackContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import type { PressHandler } from './feedback/FeedbackContext';
 
 interface Props {
   label: string;

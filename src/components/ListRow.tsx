@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { SIZE, SPACING } from '@/theme/metrics';
 
 import { Circle } from './Circle';
-import type { PressHandler } from './feedback/FeedbackContext';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { MetaText, Text } from './Text';
 import { Touchable } from './Touchable';
+import type { PressHandler } from './feedback/FeedbackContext';
 
 interface Props {
   title: ReactNode;
+  /** On the title's line, so that the lines below keep the full width. */
+  titleDetail?: ReactNode;
   subtitle?: string;
   /** Further lines under the subtitle. */
   children?: ReactNode;
@@ -23,6 +25,7 @@ interface Props {
 
 export function ListRow({
   title,
+  titleDetail,
   subtitle,
   children,
   leading,
@@ -34,7 +37,10 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Column fill>
-        <Text weight="semibold">{title}</Text>
+        <Row wrap justify="space-between">
+          <Text weight="semibold">{title}</Text>
+          {titleDetail}
+        </Row>
         {subtitle ? <MetaText>{subtitle}</MetaText> : null}
         {children}
       </Column>

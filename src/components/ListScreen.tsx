@@ -35,12 +35,11 @@ export function ListScreen<Item>({
   ...props
 }: Props<Item>): ReactNode {
   const contentStyle = useContentStyle();
+  const filledSections = sections.filter(({ data }) => data.length > 0);
   return (
     <Screen {...props}>
       <SectionList
-        sections={sections
-          .filter(({ data }) => data.length > 0)
-          .map((section) => ({ ...section, key: section.title }))}
+        sections={filledSections.map((section) => ({ ...section, key: section.title }))}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         renderSectionHeader={({ section }) => (
@@ -62,7 +61,7 @@ export function ListScreen<Item>({
           floatingButton && { paddingBottom: FLOATING_BUTTON_CLEARANCE },
         ]}
       />
-      {floatingButton}
+      {filledSections.length > 0 && floatingButton}
     </Screen>
   );
 }

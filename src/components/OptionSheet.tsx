@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 
 import { collapseWhitespace, filterByQuery, getIdentityKey } from '@/domain/text';
 
-import { useGuardedHandler } from './feedback/useGuardedHandler';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Link } from './Link';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { SheetBody, SheetFrame } from './Sheet';
+import { useGuardedHandler } from './feedback/useGuardedHandler';
 
 const FIRST_PAGE_SIZE = 15;
 
@@ -27,6 +27,8 @@ export interface OptionListProps {
   searchLabel: string;
   options: readonly Option[];
   maxLength?: number;
+  /** Offers only the options, not the typed text. */
+  isClosedList?: boolean;
   /** Receives the chosen option, or the typed text with a null key. */
   onSelect: (selection: { key: string | null; label: string }) => void | Promise<unknown>;
 }
@@ -35,6 +37,7 @@ function OptionList({
   searchLabel,
   options,
   maxLength = 80,
+  isClosedList,
   onSelect,
 }: OptionListProps): ReactNode {
   const [query, setQuery] = useState('');
@@ -46,9 +49,11 @@ function OptionList({
   );
   const typedOption = { key: null, label: collapseWhitespace(query) };
   const equalOption = matches.find(({ key }) => getIdentityKey(key) === getIdentityKey(query));
+  const offersTypedText = typedOption.label !== '' && !equalOption && !isClosedList;
   const handleSubmit = useGuardedHandler(() => {
     // Enter must not pass over listed matches: the typed text may be only their first letters.
-    if (equalOption || matches.length === 0) return onSelect(equalOption ?? typedOption);
+    if (equalOption || (offersTypedText && matches.length === 0))
+      return onSelect(equalOption ?? typedOption);
   });
 
   return (
@@ -77,7 +82,8 @@ function OptionList({
         {!isExpanded && matches.length > FIRST_PAGE_SIZE && (
           <Link label={`Show all ${matches.length}`} onPress={() => setIsExpanded(true)} />
         )}
-        {typedOption.label !== '' && !equalOption && (
+        {isClosedList && matches.length === 0 && <ListRow title="No match" />}
+        {offersTypedText && (
           <ListRow
             leading={<Icon name="plus" />}
             title={`Use “${typedOption.label}”`}

@@ -3,16 +3,22 @@ import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { getTextStyle } from '@/theme/typography';
 
-import { useGuardedHandler } from './feedback/useGuardedHandler';
 import { Icon } from './Icon';
 import { type IconAction, IconButton } from './IconButton';
+import { useGuardedHandler } from './feedback/useGuardedHandler';
 
 /** The header's last button. Its menu opens in the top right corner. */
-export function OverflowMenu({ actions }: { actions: IconAction[] }): ReactNode {
+export function OverflowMenu({
+  actions,
+  isDisabled,
+}: {
+  actions: IconAction[];
+  isDisabled?: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
   const top = useSafeAreaInsets().top + SIZE.control;
@@ -25,7 +31,12 @@ export function OverflowMenu({ actions }: { actions: IconAction[] }): ReactNode 
 
   return (
     <>
-      <IconButton icon="dots-vertical" label="More options" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="dots-vertical"
+        label="More options"
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Menu
           visible

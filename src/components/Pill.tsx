@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
 
+import { useTheme } from '@/theme/ThemeContext';
 import { type Tone, TONES } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 interface Props {
   label: string;

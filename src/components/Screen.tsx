@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
 
-import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+import { SPACING } from '@/theme/metrics';
 
 import { Column } from './Layout';
 import { ScreenFooter, useBottomInset } from './ScreenFooter';

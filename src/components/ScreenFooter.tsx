@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { SIZE, SPACING } from '@/theme/metrics';
 
 export const FOOTER_HEIGHT = SIZE.control + 2 * SPACING.md;
 

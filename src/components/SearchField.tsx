@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -7,7 +7,7 @@ import { SPACING, type Spacing } from '@/theme/metrics';
 
 import { Column, Row } from './Layout';
 import { Link } from './Link';
-import { Text } from './Text';
+import { MetaText, Text } from './Text';
 
 interface HeadingProps {
   title: string;
@@ -50,13 +50,28 @@ const PAGE_SIZE = 30;
 
 interface PagedProps<Item> extends Omit<Props, 'detail' | 'children'> {
   items: readonly Item[];
+  /** Without it, an empty section is not rendered. */
+  emptyMessage?: string;
   renderItem: (item: Item, index: number) => ReactNode;
 }
 
-/** A section that renders a long list one page at a time, and nothing for an empty one. */
-export function PagedSection<Item>({ items, renderItem, ...props }: PagedProps<Item>): ReactNode {
+/** A section that renders a long list one page at a time. */
+export function PagedSection<Item>({
+  items,
+  renderItem,
+  emptyMessage,
+  ...props
+}: PagedProps<Item>): ReactNode {
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
-  if (items.length === 0) return null;
+  if (items.length === 0) {
+    return (
+      emptyMessage && (
+        <Section title={props.title}>
+          <MetaText>{emptyMessage}</MetaText>
+        </Section>
+      )
+    );
+  }
   return (
     <Section detail={items.length} {...props}>
       {items.slice(0, visibleCount).map(renderItem)}

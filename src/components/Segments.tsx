@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -11,9 +11,9 @@ import { useIsNarrow } from './useIsNarrow';
 export interface SegmentsProps<Value> {
   label: string;
   options: readonly Value[];
-  getLabel: (option: Value) => string;
-  value: Value | null;
-  onChange: (value: Value) => void | Promise<unknown>;
+  getLabel: (option: NoInfer<Value>) => string;
+  value: NoInfer<Value> | null;
+  onChange: (value: NoInfer<Value>) => void | Promise<unknown>;
 }
 
 export function Segments<Value>({

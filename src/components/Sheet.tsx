@@ -5,8 +5,8 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
 import { Circle } from './Circle';
 import { Column, Row } from './Layout';

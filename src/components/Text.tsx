@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 import {
   type FontWeight,
   getTextStyle,

@@ -5,9 +5,9 @@ import {
   type TextInputProps as NativeProps,
 } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { SIZE } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 import { getTextStyle, MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 
 export interface TextInputProps extends NativeProps {

@@ -24,6 +24,10 @@ export async function findNextQueuedReport(executor: SqlExecutor): Promise<Store
   return report ?? null;
 }
 
+export async function hasReport(executor: SqlExecutor, caseId: string): Promise<boolean> {
+  return (await selectRecords(executor, SIGNAL_REPORTS, 'WHERE caseId = ?', [caseId])).length > 0;
+}
+
 export function countQueuedReports(executor: SqlExecutor): Promise<number> {
   return getScalar(executor, "SELECT count(*) AS value FROM signalReports WHERE status = 'queued'");
 }

@@ -1,3 +1,5 @@
+import type { Disposition } from './animal';
+
 export interface AnimalFacts {
   isCulled: boolean;
   isQuarantined: boolean;
@@ -19,4 +21,8 @@ export function getAnimalStatus(facts: AnimalFacts): AnimalStatus {
   if (facts.isQuarantined) return 'quarantine';
   if (facts.openCaseCount > 0) return 'underTreatment';
   return facts.isInWithdrawal ? 'withdrawal' : 'healthy';
+}
+
+export function getStatusLabel(status: AnimalStatus, disposition: Disposition): string {
+  return disposition === 'died' ? 'Died' : ANIMAL_STATUS_LABELS[status];
 }

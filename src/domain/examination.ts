@@ -42,7 +42,10 @@ interface Vital {
   label: string;
   /** In the stored unit. A value outside this range is refused as a typing error. */
   possibleRange: ValueRange;
-  normalRange: ValueRange | null;
+  /** A value outside this range is flagged High or Low. */
+  normalRange?: ValueRange;
+  /** For an adult cow. Only a hint, because it does not suit a calf or a bull. */
+  typicalRange?: ValueRange;
 }
 
 export const VITALS: Record<VitalName, Vital> = {
@@ -66,8 +69,12 @@ export const VITALS: Record<VitalName, Vital> = {
     possibleRange: { min: 0, max: 15, step: 1 },
     normalRange: { min: 2, max: 3 },
   },
-  weightKg: { label: 'Weight', possibleRange: WEIGHT_RANGE_KG, normalRange: null },
-  bcs: { label: 'Body condition', possibleRange: BCS_RANGE, normalRange: null },
+  weightKg: {
+    label: 'Weight',
+    possibleRange: WEIGHT_RANGE_KG,
+    typicalRange: { min: 400, max: 800 },
+  },
+  bcs: { label: 'Body condition', possibleRange: BCS_RANGE, typicalRange: { min: 2.5, max: 3.5 } },
 };
 
 export function getVitalUnit(name: VitalName, units: Units): DisplayUnit {
@@ -84,7 +91,7 @@ export function getVitalUnit(name: VitalName, units: Units): DisplayUnit {
 
 export function getVitalFlag(name: VitalName, storedValue: number): 'High' | 'Low' | null {
   const { normalRange } = VITALS[name];
-  if (normalRange === null) return null;
+  if (!normalRange) return null;
   // Rounding keeps a boundary that was typed in °F, such as 103.1, inside the range.
   const value = roundDecimal(storedValue, 3);
   if (value > normalRange.max) return 'High';

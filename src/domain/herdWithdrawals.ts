@@ -4,6 +4,7 @@ import { HOUR_MS } from './time';
 import {
   getClearAt,
   getWithdrawal,
+  isHoldRestricting,
   type Product,
   PRODUCTS,
   type TreatedAnimal,
@@ -47,7 +48,7 @@ export function filterByProduct(
   entries: readonly AnimalWithdrawal[],
   product: Product,
 ): AnimalWithdrawal[] {
-  return entries.filter(({ withdrawal }) => withdrawal.heldProducts.includes(product));
+  return entries.filter(({ withdrawal }) => isHoldRestricting(withdrawal[product]));
 }
 
 export interface PenWithdrawals {

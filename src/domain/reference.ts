@@ -10,6 +10,9 @@ import {
 
 import { compareKeys, filterByQuery, sortNaturally } from './text';
 
+export const CONTENT_ORIGIN_TEXT =
+  'The reference, the drug figures and the drill are model-written and have not been reviewed by a veterinarian.';
+
 export interface Reference {
   /** By title. */
   monographs: Monograph[];

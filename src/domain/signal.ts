@@ -13,9 +13,12 @@ import { z } from 'zod';
 
 import { idSchema } from './animal';
 import type { Case } from './case';
+import { roundDecimal, sumNumbers } from './decimal';
 import type { Settings } from './settings';
+import { formatCount } from './text';
 import { type CalendarDate, DAY_MS, instantSchema } from './time';
-import { getCurrentCount, getTrend, isWellAboveUsual } from './trend';
+import { formatDate, type TimeFormat } from './timeFormat';
+import { getCurrentCount, getTrend, getTrendBaselineMean, isWellAboveUsual } from './trend';
 
 /** A report as the phone keeps it. Only the four SignalReport fields are ever sent. */
 export const storedReportSchema = z.object({
@@ -95,4 +98,17 @@ export function getWeekProgress({ generatedAt }: Board): {
     startDate: getWeekStartDate(isoWeek),
     dayNumber: Math.floor((generatedAtMs - getIsoWeekStart(isoWeek)) / DAY_MS) + 1,
   };
+}
+
+export function formatWeekProgress(board: Board, format: TimeFormat): string {
+  const { startDate, dayNumber } = getWeekProgress(board);
+  return `Week of ${formatDate(startDate, format)} · day ${dayNumber} of 7`;
+}
+
+export function formatTrendSummary(weeklyCounts: readonly number[]): string {
+  return [
+    `The three weeks before averaged ${roundDecimal(getTrendBaselineMean(weeklyCounts), 1)}.`,
+    `The last full week was ${getTrend(weeklyCounts.slice(0, -1))}.`,
+    `${formatCount(sumNumbers(weeklyCounts), 'report')} in eight weeks.`,
+  ].join(' ');
 }

@@ -2,7 +2,7 @@ import type { CaseSystem } from '@penside/contract';
 import { z } from 'zod';
 
 import { idSchema } from './animal';
-import { capitalizeText, compareKeys, formatCount } from './text';
+import { capitalizeText, compareKeys } from './text';
 import {
   type CalendarDate,
   calendarDateSchema,
@@ -12,6 +12,7 @@ import {
   HOUR_MS,
   instantSchema,
 } from './time';
+import { formatRelativeDateTime, formatWeekdayDate, type TimeFormat } from './timeFormat';
 import { type Course, formatCourseDose } from './treatment';
 
 export const taskSchema = z.object({
@@ -126,6 +127,12 @@ export function getTaskSubject(task: ListedTask): string | null {
   return subject === null ? task.tag : capitalizeText(subject);
 }
 
-export function formatLateness(task: Task, today: CalendarDate): string {
-  return `${formatCount(countDaysBetween(getDueDate(task), today), 'day')} late`;
+/** Negative for a task that is not due yet. */
+export function countDaysLate(task: Task, today: CalendarDate): number {
+  return countDaysBetween(getDueDate(task), today);
+}
+
+export function formatDue(task: Task, format: TimeFormat): string {
+  if (task.dueAt === null) return formatWeekdayDate(getDueDate(task), format);
+  return capitalizeText(formatRelativeDateTime(task.dueAt, format));
 }

@@ -1,7 +1,9 @@
+import type { AnimalSummary } from './animal';
 import { capitalizeText, formatCount } from './text';
 import { getLocalDate } from './time';
 import { formatClearTime, formatCountdown, formatDate, type TimeFormat } from './timeFormat';
 import {
+  getWithdrawal,
   type Hold,
   isHoldRestricting,
   type Product,
@@ -17,7 +19,7 @@ export const AWAITING_CALVING_TEXT = 'Until after calving';
 export const NO_MILK_TIME_TEXT = 'No milk time established';
 
 /** label and value read as one phrase: "Milk safe from" "Sun 10 Jan, 08:15". */
-interface HoldText {
+export interface HoldText {
   label: string;
   value: string;
   countdown?: string;
@@ -63,6 +65,18 @@ export function formatRestrictions(withdrawal: Withdrawal, format: TimeFormat): 
   return PRODUCTS.filter((product) => isHoldRestricting(withdrawal[product])).map((product) =>
     formatHold(product, withdrawal[product], format),
   );
+}
+
+/** Names the restrictions that would be lost with treatments, for a delete confirmation. */
+export function formatDeletedWithdrawal(
+  animal: AnimalSummary,
+  treatments: readonly WithdrawalTreatment[],
+  format: TimeFormat,
+): string[] {
+  const restrictions = formatRestrictions(getWithdrawal(animal, treatments, format.now), format);
+  return restrictions.length > 0
+    ? [`This removes an active withdrawal of ${animal.tag}.`, ...restrictions]
+    : [];
 }
 
 export function formatMilkNotice(

@@ -4,9 +4,9 @@ import { createRequiredContext } from '@/services/createRequiredContext';
 import { createReminderReconciler, type ReminderStatus } from '@/sync/reminderReconciler';
 
 import { useActionContext } from './AppContext';
+import { defineTreatedAnimalsQuery } from './WithdrawalsProvider';
 import { usePreloadedData } from './queryClient';
 import { useSaveSettingsMutation, useSettings } from './settings';
-import { defineTreatedAnimalsQuery } from './WithdrawalsProvider';
 
 interface Reminders {
   status: ReminderStatus;

@@ -6,8 +6,8 @@ import { listTreatedAnimals } from '@/db/treatments';
 import { getHerdWithdrawals, getNextClearAt, type HerdWithdrawals } from '@/domain/herdWithdrawals';
 import { roundUpToMinute } from '@/domain/time';
 import type { TreatedAnimal } from '@/domain/withdrawal';
-import { createRequiredContext } from '@/services/createRequiredContext';
 import { NowContext } from '@/services/NowContext';
+import { createRequiredContext } from '@/services/createRequiredContext';
 
 import { useActionContext } from './AppContext';
 import { definePreloadedQuery, type PreloadedQuery, usePreloadedData } from './queryClient';

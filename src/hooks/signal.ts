@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import { stopContributing } from '@/actions/contribution';
 import { findCachedBoard, saveCachedBoard } from '@/db/boardCache';
-import { countQueuedReports, deleteQueuedReport, listReports } from '@/db/signalReports';
+import { countQueuedReports, deleteQueuedReport, hasReport, listReports } from '@/db/signalReports';
 import type { CachedBoard, StoredReport } from '@/domain/signal';
 
 import { useActionContext } from './AppContext';
@@ -38,6 +38,12 @@ export function useBoardRefreshQuery(district: string | null): UseQueryResult<Ca
 
 export function useReportsQuery(): UseQueryResult<StoredReport[]> {
   return useRecordQuery([...REPORTS_KEY, 'list'], listReports);
+}
+
+export function useHasReportQuery(caseId: string): UseQueryResult<boolean> {
+  return useRecordQuery([...REPORTS_KEY, 'case', caseId], (executor) =>
+    hasReport(executor, caseId),
+  );
 }
 
 export function useQueuedReportCountQuery(): UseQueryResult<number> {

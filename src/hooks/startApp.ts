@@ -4,10 +4,10 @@ import { type ActionContext, createActionContext } from '@/actions/context';
 import { finishOpenAttempts } from '@/db/drillAttempts';
 import type { Services } from '@/services/services';
 
+import { defineTreatedAnimalsQuery } from './WithdrawalsProvider';
 import { createQueryClient } from './queryClient';
 import { defineReferenceQuery } from './reference';
 import { defineSettingsQuery } from './settings';
-import { defineTreatedAnimalsQuery } from './WithdrawalsProvider';
 
 export interface StartedApp {
   context: ActionContext;

@@ -14,8 +14,8 @@ import { listLatestDrugUses } from '@/db/treatments';
 import type { Patient } from '@/domain/dosing/patient';
 import type { Treatment } from '@/domain/treatment';
 
-import { type Mutation, useAction, useRecordQuery } from './records';
 import { useReminders } from './RemindersProvider';
+import { type Mutation, useAction, useRecordQuery } from './records';
 import { useSettings } from './settings';
 
 export interface DosingData {

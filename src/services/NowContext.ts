@@ -1,8 +1,8 @@
 import { getLocalDate, type CalendarDate } from '@/domain/time';
 import type { TimeFormat } from '@/domain/timeFormat';
 
-import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
+import { createRequiredContext } from './createRequiredContext';
 
 /** The instant that every screen renders. It advances each minute and whenever a dose clears. */
 export const [NowContext, useNow] = createRequiredContext<number>('NowContext');

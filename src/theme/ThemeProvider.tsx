@@ -6,8 +6,8 @@ import { PaperProvider } from 'react-native-paper';
 
 import type { Settings } from '@/domain/settings';
 
-import { createPaperTheme } from './paperTheme';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './ThemeContext';
+import { createPaperTheme } from './paperTheme';
 
 interface Props {
   appearance: Settings['appearance'];

@@ -2,9 +2,9 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
 
+import { useTheme } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
-import { useTheme } from '@/theme/ThemeContext';
 
 import { AxisLabel, ChartFrame, type PlotArea } from './ChartFrame';
 

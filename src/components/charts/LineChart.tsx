@@ -3,8 +3,8 @@ import { area as createArea } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 
 import { AxisLabel, ChartFrame, ChartLabel, type PlotArea } from './ChartFrame';
 import { type Coordinate, LineSeries } from './LineSeries';

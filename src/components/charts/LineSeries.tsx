@@ -2,8 +2,8 @@ import { line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeContext';
+import type { ColorName } from '@/theme/colors';
 
 export type Coordinate = [x: number, y: number];
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SPACING } from '@/theme/metrics';
 
 import type { DialogChoice, DialogRequest } from './FeedbackContext';
 import { Button } from '../Button';

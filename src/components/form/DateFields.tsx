@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { capitalizeText } from '@/domain/text';
 import { type CalendarDate, getLocalDate, getLocalDayStart } from '@/domain/time';
 import { formatRelativeDateTime, formatWeekdayDate } from '@/domain/timeFormat';
-import type { DatePickerProps } from '@/services/datePicker';
 import { useTimeFormat } from '@/services/NowContext';
 import { useServices } from '@/services/ServicesContext';
+import type { DatePickerProps } from '@/services/datePicker';
 
 import { ButtonField, type ButtonFieldProps } from './ButtonField';
 

@@ -12,12 +12,16 @@ function measureTop(field: View, container: View): Promise<number> {
   return new Promise((resolve) => field.measureLayout(container, (_left, top) => resolve(top)));
 }
 
+interface Props extends ScreenProps {
+  form: { submitCount: number; resetCount: number };
+}
+
 /** Keeps the focused field and the footer above the keyboard, and scrolls to the first error. */
 export function FormScreen({
-  submitCount,
+  form: { submitCount, resetCount },
   children,
   ...props
-}: ScreenProps & { submitCount: number }): ReactNode {
+}: Props): ReactNode {
   const contentStyle = useContentStyle();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
@@ -30,6 +34,10 @@ export function FormScreen({
       (tops) => scrollRef.current?.scrollTo({ y: Math.min(...tops) }),
     );
   }, [submitCount, invalidFields]);
+
+  useEffect(() => {
+    if (resetCount > 0) scrollRef.current?.scrollTo({ y: 0 });
+  }, [resetCount]);
 
   return (
     <Screen {...props}>

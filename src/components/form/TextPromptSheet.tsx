@@ -4,8 +4,8 @@ import { collapseWhitespace } from '@/domain/text';
 
 import { TextField, type TextFieldProps } from './TextField';
 import { Button } from '../Button';
-import { useGuardedHandler } from '../feedback/useGuardedHandler';
 import { SheetBody, SheetFrame } from '../Sheet';
+import { useGuardedHandler } from '../feedback/useGuardedHandler';
 
 interface PromptProps extends Pick<TextFieldProps, 'label' | 'hint' | 'placeholder' | 'maxLength'> {
   initialText: string;

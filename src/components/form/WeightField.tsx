@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { Measurement } from '@/domain/animal';
 import { parseDecimal } from '@/domain/decimal';
 import { DAY_MS, getLocalDate } from '@/domain/time';
 import { formatDate } from '@/domain/timeFormat';
-import { convertToStored, formatWeight, type WeightUnit } from '@/domain/units';
+import { convertToStored, formatMeasurement, formatWeight, type WeightUnit } from '@/domain/units';
 import { useTimeFormat } from '@/services/NowContext';
 
 import { FieldHint } from './LabeledField';
@@ -39,17 +40,19 @@ export function WeightConversion({ text, unit }: { text: string; unit: WeightUni
 
 interface Props extends Omit<TextFieldProps, 'hint'> {
   weightUnit: WeightUnit;
-  /** When the prefilled weight was measured. Omitted once the user has changed it. */
-  weighedAt?: number;
+  /** Its date is shown until the user changes the text. */
+  prefilledWeight?: Measurement | null;
 }
 
-export function WeightField({ weightUnit, weighedAt, ...props }: Props): ReactNode {
+export function WeightField({ weightUnit, prefilledWeight, ...props }: Props): ReactNode {
+  const isUnchanged =
+    prefilledWeight && props.value === formatMeasurement(prefilledWeight.value, weightUnit);
   return (
     <NumberField
       hint={
         <Column>
           <WeightConversion text={props.value} unit={weightUnit} />
-          {weighedAt !== undefined && <WeightDate weighedAt={weighedAt} />}
+          {isUnchanged && <WeightDate weighedAt={prefilledWeight.at} />}
         </Column>
       }
       {...props}

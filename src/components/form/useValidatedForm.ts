@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -10,6 +10,8 @@ import {
   useWatch,
 } from 'react-hook-form';
 import type { z } from 'zod';
+
+import { useServices } from '@/services/ServicesContext';
 
 import { useFeedback } from '../feedback/FeedbackContext';
 
@@ -28,8 +30,9 @@ export interface FormFields<Values> {
   setValues: (changes: Partial<Values>) => void;
 }
 
-interface ValidatedForm<Values, Output> extends FormFields<Values> {
+export interface ValidatedForm<Values, Output> extends FormFields<Values> {
   submitCount: number;
+  resetCount: number;
   /** Validates, then calls save. A call is ignored while another is pending and after leaveForm. */
   submitForm: (save: (output: Output) => Promise<void>) => Promise<void>;
   setFieldError: (name: FieldName<Values>, message: string) => void;
@@ -41,17 +44,23 @@ interface ValidatedForm<Values, Output> extends FormFields<Values> {
 /** The state of a screen's form. Leaving the screen with unsaved edits asks first. */
 export function useValidatedForm<Values extends FieldValues, Output>(
   initialValues: Values,
-  createSchema: (values: Values) => z.ZodType<Output>,
+  createSchema: (now: number, values: Values) => z.ZodType<Output>,
 ): ValidatedForm<Values, Output> {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const { requestConfirmation } = useFeedback();
   const isSubmittingRef = useRef(false);
   const hasLeftRef = useRef(false);
+  const [resetCount, setResetCount] = useState(0);
 
   const form = useForm<Values, unknown, Output>({
     defaultValues: initialValues as DefaultValues<Values>,
     resolver: (values, context, options) =>
-      zodResolver(createSchema(values) as z.ZodType<Output, Values>)(values, context, options),
+      zodResolver(createSchema(clock.getNow(), values) as z.ZodType<Output, Values>)(
+        values,
+        context,
+        options,
+      ),
   });
   const values = useWatch({ control: form.control }) as Values;
   const formState = useFormState({ control: form.control });
@@ -79,6 +88,7 @@ export function useValidatedForm<Values extends FieldValues, Output>(
   return {
     values,
     submitCount,
+    resetCount,
     setValues,
     bindField: (name) => ({
       value: values[name],
@@ -95,7 +105,10 @@ export function useValidatedForm<Values extends FieldValues, Output>(
         });
     },
     setFieldError: (name, message) => form.setError(name, { message }),
-    resetForm: (nextValues) => form.reset(nextValues),
+    resetForm: (nextValues) => {
+      form.reset(nextValues);
+      setResetCount(resetCount + 1);
+    },
     leaveForm: (navigate) => {
       hasLeftRef.current = true;
       if (navigate) navigate();

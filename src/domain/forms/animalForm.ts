@@ -59,20 +59,28 @@ function getApproximateAge(animal: Animal, today: CalendarDate): number | null {
   return animal.birthDate === null ? getAgeMonths(animal, today) : null;
 }
 
+/** An empty form for another animal of the same pen, sex and breed. */
+export function getNextAnimalFormValues({ penGroup, sex, breed }: Animal): AnimalFormValues {
+  return {
+    ...EMPTY_ANIMAL_FORM,
+    sex,
+    breed: breed ?? '',
+    penGroup: penGroup === UNASSIGNED_PEN ? '' : penGroup,
+  };
+}
+
 export function getAnimalFormValues(
   animal: MeasuredAnimal,
   weightUnit: WeightUnit,
   today: CalendarDate,
 ): AnimalFormValues {
   return {
+    ...getNextAnimalFormValues(animal),
     tag: animal.tag,
     eid: animal.eid ?? '',
     name: animal.name ?? '',
-    breed: animal.breed ?? '',
-    sex: animal.sex,
     birthDate: animal.birthDate,
     approxAgeMonths: formatDecimalInput(getApproximateAge(animal, today)),
-    penGroup: animal.penGroup === UNASSIGNED_PEN ? '' : animal.penGroup,
     weight: formatMeasurement(animal.latestWeight?.value ?? null, weightUnit),
     bcs: animal.latestBcs?.value ?? null,
     photoFileName: animal.photoFileName,

@@ -98,3 +98,12 @@ export function searchHerd<Entry extends SearchableAnimal>(
     isApproximate: true,
   };
 }
+
+/** The animal that Enter opens. */
+export function findSoleTagMatch<Entry extends SearchableAnimal>(
+  herd: Herd<Entry>,
+  text: string,
+): Entry | undefined {
+  const { tagMatches } = searchHerd(herd, text);
+  return tagMatches.length === 1 ? tagMatches[0] : undefined;
+}
