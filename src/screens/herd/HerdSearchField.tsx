@@ -1,0 +1,35 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import { useSaveSettingsMutation, useSettings } from '@/hooks/settings';
+
+interface Props {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Receives the field's own text: a stick reader can send Enter before the last render. */
+  onSubmit: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function HerdSearchField({ onSubmit, ...props }: Props): ReactNode {
+  const { usesNumberPad } = useSettings();
+  const saveSettings = useSaveSettingsMutation();
+  return (
+    <SearchField
+      label="Search animals"
+      placeholder="Tag, name, breed or pen"
+      keyboardType={usesNumberPad ? 'number-pad' : 'default'}
+      onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
+      trailing={
+        <IconButton
+          icon={usesNumberPad ? 'keyboard-outline' : 'dialpad'}
+          label={usesNumberPad ? 'Use the letter keyboard' : 'Use the number pad'}
+          onPress={() => saveSettings({ usesNumberPad: !usesNumberPad })}
+        />
+      }
+      {...props}
+    />
+  );
+}

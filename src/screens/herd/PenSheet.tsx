@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { createTextOptions, OptionSheet } from '@/components/OptionSheet';
+import { MAX_NAME_LENGTH, resolvePen, UNASSIGNED_PEN } from '@/domain/animal';
+import { usePensQuery } from '@/hooks/animals';
+
+interface Props {
+  title: string;
+  onSelect: (pen: string) => void | Promise<unknown>;
+  onDismiss: () => void;
+}
+
+/** Pick a pen, recent ones first, or type a new one. */
+export function PenSheet({ onSelect, ...props }: Props): ReactNode {
+  const pens = usePensQuery().data;
+  return (
+    pens && (
+      <OptionSheet
+        {...props}
+        searchLabel="Search or type a new pen"
+        options={createTextOptions([...pens, UNASSIGNED_PEN])}
+        maxLength={MAX_NAME_LENGTH}
+        onSelect={({ label }) => onSelect(resolvePen(label, pens))}
+      />
+    )
+  );
+}
