@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(
+  ...['src', 'assets', 'test'].map((name) => path.join(__dirname, '..', name)),
+);
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
