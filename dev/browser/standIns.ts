@@ -1,3 +1,6 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { encodePhoto } from '@/device/encodePhoto';
 import type { Services } from '@/services/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -6,6 +9,13 @@ import { browserPhotoStore } from './photoStore';
 
 /** For the services whose Expo implementation has no web build. */
 export const BROWSER_STAND_INS = {
+  photoPicker: {
+    pickPhoto: async () => {
+      const uri = (await launchImageLibraryAsync()).assets?.[0]?.uri;
+      return uri ? { status: 'picked', uri: await encodePhoto(uri) } : { status: 'cancelled' };
+    },
+    getPendingPhotoUri: () => Promise.resolve(null),
+  },
   photoStore: browserPhotoStore,
   files: browserFiles,
   printer: browserPrinter,

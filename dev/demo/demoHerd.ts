@@ -154,7 +154,7 @@ export async function insertFeaturedAnimals(context: ActionContext): Promise<voi
     tag: 'UK 123456 700421',
     name: 'Meadowbrook Goldwyn Rosemary the Second',
     breed: 'Holstein × Swedish Red',
-    penGroup: 'Far pasture by the north creek crossing',
+    penGroup: 'Summer pasture by the north creek crossing',
   });
 
   const cull = await addAnimal({ ...cow, tag: '811', disposition: 'culled' });

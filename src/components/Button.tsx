@@ -56,7 +56,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel ?? label}
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
       onPress={() => handlePress()}
-      style={styles.button}
+      style={[styles.button, variant !== 'secondary' && styles.filled]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={[getTextStyle(isCompact ? 'meta' : 'body', 'semibold'), styles.label]}
     >
@@ -67,6 +67,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.round },
+  // The width of the outlined button's border, so that the two are equally high.
+  filled: { padding: 1 },
   content: { minHeight: SIZE.control, paddingHorizontal: SPACING.xs },
   compactContent: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.sm },
   label: { marginHorizontal: SPACING.sm },

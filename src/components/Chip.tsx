@@ -53,7 +53,7 @@ export function Chip({
           textStyle={[styles.label, { color: colors[color] }]}
         >
           {label}
-          {count && <Text variant="meta" weight="semibold" color={color}>{`  ${count}`}</Text>}
+          {count && <Text variant="meta" weight="semibold" color={color}>{` \u00a0${count}`}</Text>}
         </PaperChip>
       </View>
     </Touchable>

@@ -21,9 +21,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Joins the parts that are present with a middle dot. */
+const MAX_UNBROKEN_LENGTH = 14;
+
+/** Joins the parts that are present with a middle dot. A short part, such as "Pen 3", never wraps. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts
+    .flatMap((part) => part || [])
+    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', '\u00a0')))
+    .join('\u00a0· ');
 }
 
 /** Formats "a, b and c". Items beyond maxItemCount become "and 9 more". */

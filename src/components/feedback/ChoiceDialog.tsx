@@ -27,7 +27,15 @@ export function ChoiceDialog({ request, onChoose }: Props): ReactNode {
             {title}
           </Text>
           {message && <Text color="textSecondary">{message}</Text>}
-          {warnings.length > 0 && <Notice tone="error" message={warnings.join('\n')} />}
+          {warnings.length > 0 && (
+            <Notice tone="error">
+              {warnings.map((warning) => (
+                <Text key={warning} variant="meta">
+                  {warning}
+                </Text>
+              ))}
+            </Notice>
+          )}
           {cause && (
             <Text variant="caption" color="textHint">
               {cause}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { capitalizeText } from '@/domain/text';
 import { type CalendarDate, getLocalDate, getLocalDayStart } from '@/domain/time';
-import { formatRelativeDateTime, formatWeekdayDate } from '@/domain/timeFormat';
+import { formatDate, formatRelativeDateTime, formatWeekdayDate } from '@/domain/timeFormat';
 import { useTimeFormat } from '@/services/NowContext';
 import { useServices } from '@/services/ServicesContext';
 import type { DatePickerProps } from '@/services/datePicker';
@@ -59,13 +59,19 @@ interface Props<Value> extends CommonProps {
   onChange: (value: Value) => void;
 }
 
-export function CalendarDateField({ value, onChange, ...props }: Props<CalendarDate>): ReactNode {
+export function CalendarDateField({
+  value,
+  onChange,
+  hidesWeekday,
+  ...props
+}: Props<CalendarDate> & { hidesWeekday?: boolean }): ReactNode {
+  const formatValue = hidesWeekday ? formatDate : formatWeekdayDate;
   const format = useTimeFormat();
   return (
     <PickerField
       {...props}
       mode="date"
-      text={value === null ? '' : formatWeekdayDate(value, format)}
+      text={value === null ? '' : formatValue(value, format)}
       instant={value === null ? null : getLocalDayStart(value)}
       onConfirm={(instant) => onChange(getLocalDate(instant))}
     />

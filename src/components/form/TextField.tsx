@@ -59,7 +59,6 @@ export function NumberField(props: TextFieldProps): ReactNode {
       keyboardType="decimal-pad"
       returnKeyType="done"
       maxLength={12}
-      selectTextOnFocus
       {...props}
     />
   );

@@ -14,18 +14,21 @@ export function createRequiredTextSchema(message: string): z.ZodType<string, str
   return z.string().overwrite(collapseWhitespace).min(1, message);
 }
 
+function describeInvalidNumber(text: string): string {
+  if (!isAmbiguousDecimal(text)) return 'Enter a number';
+  const decimalHint = text.endsWith('0') ? '' : `, or as ${text}0 if it is a decimal`;
+  return `Type it without a thousands separator${decimalHint}`;
+}
+
 /** Blank text is null, never 0. */
-export const optionalNumberSchema = z.string().transform((text, context) => {
-  const value = parseDecimal(text);
-  if (value === null && text.trim() !== '') {
-    context.addIssue(
-      isAmbiguousDecimal(text)
-        ? `Type it without a thousands separator, or as ${text.trim()}0 if it is a decimal`
-        : 'Enter a number',
-    );
-  }
-  return value;
-});
+export const optionalNumberSchema = z
+  .string()
+  .trim()
+  .transform((text, context) => {
+    const value = parseDecimal(text);
+    if (value === null && text !== '') context.addIssue(describeInvalidNumber(text));
+    return value;
+  });
 
 export function createRequiredNumberSchema(rules: z.ZodNumber): z.ZodType<number, string> {
   return optionalNumberSchema.pipe(rules);

@@ -9,7 +9,7 @@ interface TextSegment {
 /** For each of characters, whether it is part of a match of query. */
 export function markMatches(characters: readonly string[], { whole, words }: HerdQuery): boolean[] {
   const marks = characters.map(() => false);
-  if (words.length === 0) return marks;
+  if (whole.key === '') return marks;
 
   const characterKeys = characters.map(getSearchKey);
   const key = characterKeys.join('');

@@ -12,7 +12,13 @@ export interface QueryWord {
 export interface HerdQuery {
   /** The whole query as one word. */
   whole: QueryWord;
-  words: QueryWord[];
+  words: readonly QueryWord[];
+}
+
+/** The pens to search in, and the words to match there. */
+export interface SearchScope {
+  pens: readonly Pen[];
+  words: readonly QueryWord[];
 }
 
 function createWord(text: string): QueryWord {
@@ -38,12 +44,9 @@ function isSpelledBy(pen: Pen, words: readonly QueryWord[]): boolean {
 
 /**
  * Finds the longest run of words that spells a whole pen name of letters and a number, such as
- * "Pen 3". Returns the pens to search in and the words that remain to be matched.
+ * "Pen 3", and leaves the other words to be matched in that pen.
  */
-export function narrowToNamedPens(
-  words: readonly QueryWord[],
-  pens: readonly Pen[],
-): { pens: readonly Pen[]; words: readonly QueryWord[] } {
+export function narrowToNamedPens(words: readonly QueryWord[], pens: readonly Pen[]): SearchScope {
   const numberedPens = pens.filter(({ searchKey }) => /\d/.test(searchKey) && /\D/.test(searchKey));
   // One more than the longest name, since "pen 3" also spells the one-word pen "Pen3".
   const maxLength = Math.max(0, ...numberedPens.map((pen) => pen.words.length)) + 1;

@@ -1,9 +1,16 @@
 import { distance } from 'fastest-levenshtein';
 
 import type { Herd, Pen, SearchableAnimal } from './herd';
-import { type HerdQuery, narrowToNamedPens, parseQuery, type QueryWord } from './query';
+import {
+  type HerdQuery,
+  narrowToNamedPens,
+  parseQuery,
+  type QueryWord,
+  type SearchScope,
+} from './query';
 
 export interface SearchResult<Entry> {
+  /** Without the words that named a pen, which are not highlighted in a row. */
   query: HerdQuery;
   /** Tags that equal the query, then tags and EIDs that end in it. */
   tagMatches: readonly Entry[];
@@ -52,10 +59,9 @@ const APPROXIMATE_MATCHER: Matcher = {
 
 function findMatches<Entry extends SearchableAnimal>(
   herd: Herd<Entry>,
-  query: HerdQuery,
+  { pens, words }: SearchScope,
   matcher: Matcher,
 ): Entry[] {
-  const { pens, words } = narrowToNamedPens(query.words, herd.pens);
   const unmatchedWordsByPen = new Map(
     pens.map((pen) => [pen.name, words.filter((word) => !matcher.matchesPen(pen, word))]),
   );
@@ -81,12 +87,14 @@ export function searchHerd<Entry extends SearchableAnimal>(
   herd: Herd<Entry>,
   text: string,
 ): SearchResult<Entry> {
-  const query = parseQuery(text);
-  if (query.words.length === 0)
+  const { whole, words } = parseQuery(text);
+  const scope = narrowToNamedPens(words, herd.pens);
+  const query = { whole, words: scope.words };
+  if (whole.key === '')
     return { query, tagMatches: [], matches: herd.entries, isApproximate: false };
 
   const tagMatches = findTagMatches(herd, query.whole);
-  const matches = findMatches(herd, query, EXACT_MATCHER).filter((entry) => !tagMatches.has(entry));
+  const matches = findMatches(herd, scope, EXACT_MATCHER).filter((entry) => !tagMatches.has(entry));
   const allowsTypos = query.words.some((word) => getMaxTypoCount(word) > 0);
   if (tagMatches.size > 0 || matches.length > 0 || !allowsTypos) {
     return { query, tagMatches: [...tagMatches], matches, isApproximate: false };
@@ -94,7 +102,7 @@ export function searchHerd<Entry extends SearchableAnimal>(
   return {
     query,
     tagMatches: [],
-    matches: findMatches(herd, query, APPROXIMATE_MATCHER),
+    matches: findMatches(herd, scope, APPROXIMATE_MATCHER),
     isApproximate: true,
   };
 }

@@ -33,7 +33,7 @@ function AgeField({ form }: { form: FormFields<AnimalFormValues> }): ReactNode {
   return (
     <Column>
       {usesBirthDate ? (
-        <CalendarDateField label="Birth date" {...form.bindField('birthDate')} />
+        <CalendarDateField label="Birth date" hidesWeekday {...form.bindField('birthDate')} />
       ) : (
         <NumberField
           label="Approximate age"

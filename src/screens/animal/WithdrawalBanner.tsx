@@ -5,6 +5,7 @@ import { PRODUCT_ICONS } from '@/components/HoldLine';
 import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { PRODUCTS, type Withdrawal } from '@/domain/withdrawal';
 import { describeHold, DIED_TEXT, DO_NOT_SHIP_TEXT } from '@/domain/withdrawalText';
 import { useTimeFormat } from '@/services/NowContext';
@@ -19,6 +20,7 @@ export function WithdrawalBanner({
   withdrawal: Withdrawal;
 }): ReactNode {
   const format = useTimeFormat();
+  const isNarrow = useIsNarrow();
   const hasDied = withdrawal.meat.kind === 'died';
   if (!withdrawal.isActive && !hasDied) return null;
 
@@ -26,7 +28,7 @@ export function WithdrawalBanner({
     <Card tone="withdrawal">
       <Row accessible role="alert">
         <Icon name="alert-octagon" color="onFill" />
-        <Text variant="lead" color="onFill">
+        <Text variant={isNarrow ? 'body' : 'lead'} weight="semibold" color="onFill">
           {hasDied ? DIED_TEXT : DO_NOT_SHIP_TEXT}
         </Text>
       </Row>

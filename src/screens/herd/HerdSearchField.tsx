@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { useSaveSettingsMutation, useSettings } from '@/hooks/settings';
 
 interface Props {
@@ -16,10 +17,11 @@ interface Props {
 export function HerdSearchField({ onSubmit, ...props }: Props): ReactNode {
   const { usesNumberPad } = useSettings();
   const saveSettings = useSaveSettingsMutation();
+  const isNarrow = useIsNarrow();
   return (
     <SearchField
       label="Search animals"
-      placeholder="Tag, name, breed or pen"
+      placeholder={isNarrow ? 'Tag, name or pen' : 'Tag, name, breed or pen'}
       keyboardType={usesNumberPad ? 'number-pad' : 'default'}
       onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
       trailing={

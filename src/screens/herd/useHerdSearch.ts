@@ -44,7 +44,7 @@ export function useHerdSearch(
       sections: groupIntoSections(herd, result),
       filterCounts: countByFilter(unfiltered, getFacts),
       hiddenCount: unfiltered.tagMatches.length + unfiltered.matches.length - resultCount,
-      isSearching: result.query.words.length > 0,
+      isSearching: result.query.whole.key !== '',
     };
   }, [herd, unfiltered, filter, openCaseCounts, withdrawals]);
 }

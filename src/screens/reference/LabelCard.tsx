@@ -9,7 +9,7 @@ import { MetaText, Text } from '@/components/Text';
 import { FieldHint } from '@/components/form/LabeledField';
 import { formatDoseRange, formatSchedule } from '@/domain/dosing/label';
 import { getRestrictionRules } from '@/domain/dosing/restrictions';
-import { formatCount } from '@/domain/text';
+import { capitalizeText, formatCount, getSearchKey } from '@/domain/text';
 import { formatDate } from '@/domain/timeFormat';
 import { useTimeFormat } from '@/services/NowContext';
 
@@ -29,8 +29,10 @@ export function LabelCard({
     <Card>
       <Column>
         <Text weight="semibold">US label: {formatDoseRange(drug)}</Text>
-        <MetaText>{formatSchedule(drug)}</MetaText>
-        <MetaText>Printed as {drug.dose.labelText}</MetaText>
+        <MetaText>{capitalizeText(formatSchedule(drug))}</MetaText>
+        {getSearchKey(drug.dose.labelText) !== getSearchKey(formatDoseRange(drug)) && (
+          <MetaText>Printed as {drug.dose.labelText}</MetaText>
+        )}
       </Column>
       <Column gap="xs">
         <BulletList

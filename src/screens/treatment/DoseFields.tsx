@@ -1,12 +1,12 @@
 import { DOSE_UNITS, type DoseUnit, type Route, ROUTES } from '@penside/contract';
 import { type ReactNode, useState } from 'react';
 
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Link } from '@/components/Link';
 import { ChipsField, MultiChipsField } from '@/components/form/ChoiceFields';
 import { FieldRow } from '@/components/form/LabeledField';
 import { NumberField } from '@/components/form/TextField';
-import { WeightField } from '@/components/form/WeightField';
+import { WeightDate, WeightField } from '@/components/form/WeightField';
 import { DOSE_UNIT_TEXT } from '@/domain/dose';
 import { needsWeight } from '@/domain/dosing/treatmentSchema';
 import { capitalizeText } from '@/domain/text';
@@ -23,6 +23,7 @@ export function DoseFields({ dosing }: { dosing: DosingForm }): ReactNode {
   const [isChoosingUnit, setIsChoosingUnit] = useState(false);
   const unitText = DOSE_UNIT_TEXT[values.doseUnit];
   const isTube = values.doseUnit === 'tube/quarter';
+  const isWeightPrefilled = prefilledWeight && form.values.weight === null && !context.original;
   const isGroup = context.patients.length > 1;
 
   function changeUnit(doseUnit: DoseUnit): void {
@@ -53,7 +54,6 @@ export function DoseFields({ dosing }: { dosing: DosingForm }): ReactNode {
         isGroup ? `Estimate for animals with no weight, ${weightUnit}` : `Weight, ${weightUnit}`
       }
       weightUnit={weightUnit}
-      prefilledWeight={context.original ? null : prefilledWeight}
       {...bindPrefilledField('weight')}
     />
   );
@@ -78,9 +78,12 @@ export function DoseFields({ dosing }: { dosing: DosingForm }): ReactNode {
             />
           )}
         </FieldRow>
-        {!isChoosingUnit && (
-          <Link label="Change dose unit" onPress={() => setIsChoosingUnit(true)} />
-        )}
+        <Row justify="space-between">
+          <Column fill>
+            {weightField && isWeightPrefilled && <WeightDate weighedAt={prefilledWeight.at} />}
+          </Column>
+          <Link label="Change dose unit" onPress={() => setIsChoosingUnit(!isChoosingUnit)} />
+        </Row>
       </Column>
       {isChoosingUnit && (
         <ChipsField
