@@ -25,6 +25,8 @@ function createPlatformProject(platform, extraAppDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Node's export conditions let axios reach the fake API over loopback.
+    testEnvironment: 'node',
     testMatch: [
       '<rootDir>/src/**/*.test.tsx',
       ...['acceptance', 'records', ...extraAppDirectories].map(
@@ -32,6 +34,7 @@ function createPlatformProject(platform, extraAppDirectories) {
       ),
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper,
     transformIgnorePatterns,
   };

@@ -14,3 +14,8 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Whole-app tests run on real timers and real HTTP, so React also updates between act scopes.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -1,0 +1,226 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { LIGHT_COLORS } from '@/theme/colors';
+
+import { NOW } from '../../support/builders';
+import { createFakePhone, type FakePhone } from '../../support/fakePhone';
+import {
+  expectFields,
+  expectText,
+  fill,
+  launchApp,
+  listLabels,
+  press,
+  relaunchApp,
+  settleScreen,
+} from '../../support/screenActions';
+
+let phone: FakePhone;
+
+function listTags() {
+  return listLabels(/^[ABC]-\d+,/).map((label) => label.split(',')[0]);
+}
+
+async function typeAndSubmit(text: string) {
+  await fill({ 'Search animals': text });
+  await fireEventAsync(screen.getByLabelText('Search animals'), 'submitEditing', {
+    nativeEvent: { text },
+  });
+  await settleScreen();
+}
+
+beforeEach(async () => {
+  phone = await createFakePhone();
+  const sickAnimal = await phone.addAnimal({
+    tag: 'A-10',
+    name: 'Clover',
+    breed: 'Holstein',
+    penGroup: 'Pen 2',
+    isQuarantined: true,
+  });
+  await phone.addCase(sickAnimal);
+  await phone.addCase(sickAnimal);
+  await phone.addTreatment(sickAnimal);
+  await phone.addAnimal({ tag: 'A-2', penGroup: 'Pen 2', eid: '982000123457788' });
+  await phone.addAnimal({ tag: 'B-7', penGroup: 'Pen 10', createdAt: NOW + 1 });
+  const culledAnimal = await phone.addAnimal({
+    tag: 'C-1',
+    penGroup: 'Pen 2',
+    disposition: 'culled',
+    isQuarantined: true,
+  });
+  await phone.addCase(culledAnimal);
+  await phone.addTreatment(culledAnimal);
+  await launchApp(phone);
+  await press('Herd');
+});
+
+describe('sections', () => {
+  it('lists pens in natural order with their counts, and the culled last', () => {
+    expect(listLabels(/ head$/)).toEqual([
+      'Pen 2, 1 in withdrawal, 2 head',
+      'Pen 10, 1 head',
+      'Culled, 1 in withdrawal, 1 head',
+    ]);
+  });
+
+  it('shows the status, the marker and the open-case count on one row', () => {
+    expect(listLabels(/^A-10,/)).toEqual([
+      'A-10, Clover, Holstein, Quarantine, Withdrawal, 2 open cases',
+    ]);
+  });
+
+  it('keeps a pen collapsed after a restart', async () => {
+    await press(/^Pen 2,/);
+    await relaunchApp(phone);
+    await press('Herd');
+
+    expect(listTags()).toEqual(['B-7', 'C-1']);
+  });
+
+  it('collapses all pens at once', async () => {
+    await press('Collapse all pens');
+
+    expect(listTags()).toEqual([]);
+  });
+
+  it('opens collapsed pens during a search', async () => {
+    await press('Collapse all pens');
+    await fill({ 'Search animals': 'clover' });
+
+    expect(listTags()).toEqual(['A-10']);
+  });
+
+  it('moves an animal to its new position after its tag is edited', async () => {
+    await press(/^A-2,/, 'Edit animal');
+    await fill({ 'Ear tag': 'A-100' });
+    await press('Save', 'Back');
+
+    expect(listTags()).toEqual(['A-10', 'A-100', 'B-7', 'C-1']);
+  });
+});
+
+describe('filters', () => {
+  it.each([
+    ['Active withdrawal 2', ['A-10', 'C-1']],
+    ['Under treatment 1', ['A-10']],
+    ['Quarantine 1', ['A-10']],
+    ['Healthy 2', ['A-2', 'B-7']],
+    ['Culled 1', ['C-1']],
+  ])('%s lists %j', async (chipName, expectedTags) => {
+    await press(chipName);
+
+    expect(listTags()).toEqual(expectedTags);
+  });
+
+  it('counts only the search results', async () => {
+    await fill({ 'Search animals': 'pen 2' });
+
+    expect(listLabels(/^(All|Healthy) \d/)).toEqual(['All 3', 'Healthy 1']);
+  });
+
+  it('says when the filter hides a match', async () => {
+    await press('Healthy 2');
+    await fill({ 'Search animals': 'clover' });
+
+    await expectText('The “Healthy” filter hides 1 match.');
+  });
+});
+
+describe('search field', () => {
+  it('highlights the match', async () => {
+    await fill({ 'Search animals': 'LOV' });
+
+    expect(screen.getByText('lov')).toHaveStyle({ backgroundColor: LIGHT_COLORS.highlight });
+  });
+
+  it('offers to add a query that has no result', async () => {
+    await fill({ 'Search animals': '4812' });
+    await press('Add as a new animal');
+
+    expectFields({ 'Ear tag': '4812' });
+  });
+
+  it('opens the animal when a stick reader types its EID and Enter', async () => {
+    await typeAndSubmit('LA 982 000123457788');
+
+    await expectText('EID 982000123457788');
+  });
+
+  it('remembers the number pad after a restart', async () => {
+    await press('Use the number pad');
+    await relaunchApp(phone);
+    await press('Herd');
+
+    expect(screen.getByLabelText('Search animals')).toHaveProp('keyboardType', 'number-pad');
+  });
+
+  it('lists the most recent animal first in the picker', async () => {
+    await press('Today', 'New case');
+
+    expect(listTags()[0]).toBe('B-7');
+  });
+});
+
+describe('selection', () => {
+  function listPens() {
+    return phone
+      .selectRows<{ penGroup: string }>('SELECT penGroup FROM animals ORDER BY tagSortKey')
+      .map(({ penGroup }) => penGroup);
+  }
+
+  beforeEach(() => fireEventAsync(screen.getByLabelText(/^B-7,/), 'longPress'));
+
+  it('moves a whole pen', async () => {
+    await press('Select Pen 2', 'Move');
+    await fill({ 'Search or type a new pen': 'Hospital' });
+    await press('Use “Hospital”');
+
+    expect(listPens()).toEqual(['Hospital', 'Hospital', 'Hospital', 'Pen 2']);
+  });
+
+  it('returns each animal to its own pen on Undo', async () => {
+    const expectedPens = listPens();
+    await press('Select all', 'Move', 'Unassigned', 'Undo');
+
+    expect(listPens()).toEqual(expectedPens);
+  });
+
+  it('sets quarantine', async () => {
+    await press('Quarantine');
+
+    expect(listLabels(/^B-7,/)).toEqual(['B-7, Quarantine']);
+  });
+
+  it('lifts quarantine', async () => {
+    await press('Select all', 'More options', 'Lift quarantine');
+
+    expect(phone.selectRows('SELECT id FROM animals WHERE isQuarantined')).toEqual([]);
+  });
+
+  it('lists every animal of a load that must not ship before culling it', async () => {
+    await press('Select all', 'More options', 'Cull');
+
+    expect(screen.getAllByText(/^(A-10|C-1): Meat safe from Fri 5 Feb, 09:40/)).toHaveLength(2);
+  });
+
+  it('says when a search hides part of it', async () => {
+    await fill({ 'Search animals': 'clover' });
+
+    await expectText('1 not in this list');
+  });
+
+  it('adds the animal that a stick reader types', async () => {
+    await typeAndSubmit('982000123457788');
+
+    await expectText('2 selected');
+  });
+
+  it('merges a pen that is renamed to another', async () => {
+    await press('Stop selecting', 'More options', 'Rename or merge a pen', /^Pen 10/);
+    await fill({ 'Pen name': 'pen 2' });
+    await press('Save');
+
+    expect(new Set(listPens())).toEqual(new Set(['Pen 2']));
+  });
+});
