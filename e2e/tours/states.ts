@@ -1,0 +1,61 @@
+import type { Tour } from './tour';
+
+export const tourFreshInstall: Tour = async (app, visitState) => {
+  await app.runCommand('setApiFault', 'offline');
+  await app.runCommand('resetApp');
+  await visitState('today-empty', 'No animals yet');
+  await app.press('Drill');
+  await visitState('drill-offline', 'Offline deck, not ranked');
+  await app.press('Back', 'Calculator');
+  await visitState('calculator-empty', 'With no open case, the result can’t be attached.');
+  await app.press('Back');
+  await app.openTab('Tasks');
+  await visitState('tasks-empty', 'Nothing to do');
+  await app.press('Completed tasks');
+  await visitState('tasks-completed-empty', 'Nothing completed yet');
+  await app.press('Back');
+  await app.openTab('Reference');
+  await app.press(/^Protocol notes/);
+  await visitState('protocol-notes-empty', 'No notes yet');
+  await app.openTab('More');
+  await app.press(/^Signal board/);
+  await visitState('signal-board-empty', 'Nothing to show yet');
+  await app.press('What I’ve shared');
+  await visitState('signal-shared-empty', 'Nothing shared');
+  await app.openTab('Herd');
+  await visitState('herd-empty', 'No animals yet');
+  await app.press('Add animal');
+  await app.fill({ Weight: '1,200' });
+  await app.press('Save');
+  await visitState('animal-form-errors', 'Enter the ear tag');
+  await app.fill({ 'Ear tag': 'A-131', Weight: '565' });
+  await app.press('Save');
+  await app.openTab('Today');
+  await visitState('today-all-clear', 'No active withdrawals');
+  await app.press('No active withdrawals');
+  await visitState('do-not-ship-empty', 'No animal is held');
+};
+
+export const tourFaults: Tour = async (app, visitState) => {
+  await app.runCommand('loadDemoHerd');
+  await app.page.goto(new URL('/animals/deleted', app.page.url()).href);
+  await visitState('record-deleted', 'This is no longer here');
+  await app.press('Go back');
+  await app.runCommand('setNotificationPermission', 'denied');
+  await visitState('reminders-denied', 'Reminders are off');
+
+  await app.press('New animal');
+  await app.fill({ 'Ear tag': 'A-131' });
+  await app.runCommand('setStorageFault', 'error');
+  await app.press('Save');
+  await visitState('save-failed', 'That didn’t work');
+  await app.press('OK', 'Back', 'Discard');
+  await app.openTab('Herd');
+  await visitState('read-failed', 'Couldn’t read your records');
+  await app.runCommand('setStorageFault', 'slow');
+  await app.press('Retry');
+  await visitState('loading', 'Herd');
+  await app.runCommand('setStorageFault', 'error');
+  await app.runCommand('restartApp');
+  await visitState('start-failed', 'Penside hit a problem');
+};
