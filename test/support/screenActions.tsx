@@ -1,4 +1,5 @@
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { App } from '@/App';
 
@@ -124,4 +125,10 @@ export async function closeOpenCase(diagnosis = 'Foot rot', outcome = 'Recovered
     new RegExp(`^(Use “)?${diagnosis.replace(/[()]/g, '\\$&')}`),
   );
   await press(outcome, 'Close case');
+}
+
+/** Jest has no gestures, so this calls what the row calls when a swipe is released. */
+export async function swipeFirstTask() {
+  await act(async () => screen.UNSAFE_getAllByType(SwipeRow)[0].props.onRowOpen());
+  await settleScreen();
 }
