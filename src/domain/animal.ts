@@ -38,32 +38,43 @@ export const idSchema = z.string().min(1);
 export const weightKgSchema = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);
 export const bcsSchema = z.number().min(BCS_RANGE.min).max(BCS_RANGE.max);
 
-export const animalSchema = z.object({
-  id: idSchema,
-  tag: z.string().regex(/\S/),
-  eid: z
-    .string()
-    .regex(/^\d{15}$/)
-    .nullable(),
-  name: z.string().nullable(),
-  breed: z.string().nullable(),
-  sex: z.enum(SEXES),
-  birthDate: calendarDateSchema.nullable(),
-  /** The age on ageEnteredOn. */
-  approxAgeMonths: z.int().nonnegative().nullable(),
-  ageEnteredOn: calendarDateSchema.nullable(),
-  penGroup: z.string().regex(/\S/),
-  /** The weight that was typed or imported. An examination may hold a newer one. */
-  weightKg: weightKgSchema.nullable(),
-  weightAt: instantSchema.nullable(),
-  bcs: bcsSchema.nullable(),
-  bcsAt: instantSchema.nullable(),
-  photoFileName: z.string().nullable(),
-  isQuarantined: z.boolean(),
-  disposition: z.enum(['inHerd', 'culled', 'died']),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
-});
+export const animalSchema = z
+  .object({
+    id: idSchema,
+    tag: z.string().regex(/\S/),
+    eid: z
+      .string()
+      .regex(/^\d{15}$/)
+      .nullable(),
+    name: z.string().nullable(),
+    breed: z.string().nullable(),
+    sex: z.enum(SEXES),
+    birthDate: calendarDateSchema.nullable(),
+    /** The age on ageEnteredOn. */
+    approxAgeMonths: z.int().nonnegative().nullable(),
+    ageEnteredOn: calendarDateSchema.nullable(),
+    penGroup: z.string().regex(/\S/),
+    /** The weight that was typed or imported. An examination may hold a newer one. */
+    weightKg: weightKgSchema.nullable(),
+    weightAt: instantSchema.nullable(),
+    bcs: bcsSchema.nullable(),
+    bcsAt: instantSchema.nullable(),
+    photoFileName: z.string().nullable(),
+    isQuarantined: z.boolean(),
+    disposition: z.enum(['inHerd', 'culled', 'died']),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .refine((animal) => animal.birthDate === null || animal.approxAgeMonths === null, {
+    path: ['birthDate'],
+  })
+  .refine((animal) => (animal.approxAgeMonths === null) === (animal.ageEnteredOn === null), {
+    path: ['ageEnteredOn'],
+  })
+  .refine((animal) => (animal.weightKg === null) === (animal.weightAt === null), {
+    path: ['weightAt'],
+  })
+  .refine((animal) => (animal.bcs === null) === (animal.bcsAt === null), { path: ['bcsAt'] });
 export type Animal = z.infer<typeof animalSchema>;
 export type Disposition = Animal['disposition'];
 

@@ -9,19 +9,25 @@ export const OUTCOMES = ['recovered', 'chronic', 'culled', 'died'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
 /** A case is open while closedAt is null. Its recheck date is that of its open recheck task. */
-export const caseSchema = z.object({
-  id: idSchema,
-  animalId: idSchema,
-  presentedOn: calendarDateSchema,
-  bodySystem: z.enum(CASE_SYSTEMS),
-  signs: z.array(z.string()),
-  severity: severitySchema,
-  /** A draft while the case is open. */
-  finalDiagnosis: z.string().nullable(),
-  outcome: z.enum(OUTCOMES).nullable(),
-  closedAt: instantSchema.nullable(),
-  createdAt: instantSchema,
-});
+export const caseSchema = z
+  .object({
+    id: idSchema,
+    animalId: idSchema,
+    presentedOn: calendarDateSchema,
+    bodySystem: z.enum(CASE_SYSTEMS),
+    signs: z.array(z.string()),
+    severity: severitySchema,
+    /** A draft while the case is open. */
+    finalDiagnosis: z.string().nullable(),
+    outcome: z.enum(OUTCOMES).nullable(),
+    closedAt: instantSchema.nullable(),
+    createdAt: instantSchema,
+  })
+  .refine(
+    ({ closedAt, finalDiagnosis, outcome }) =>
+      closedAt === null || (finalDiagnosis !== null && outcome !== null),
+    { path: ['closedAt'] },
+  );
 export type Case = z.infer<typeof caseSchema>;
 
 export function isCaseOpen({ closedAt }: Pick<Case, 'closedAt'>): boolean {

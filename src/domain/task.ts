@@ -15,21 +15,30 @@ import {
 import { formatRelativeDateTime, formatWeekdayDate, type TimeFormat } from './timeFormat';
 import { type Course, formatCourseDose } from './treatment';
 
-export const taskSchema = z.object({
-  id: idSchema,
-  source: z.enum(['recheck', 'manual', 'dose']),
-  animalId: idSchema.nullable(),
-  caseId: idSchema.nullable(),
-  courseId: idSchema.nullable(),
-  doseNumber: z.int().positive().nullable(),
-  /** Set for a manual task only. Other titles follow the animal's current tag. */
-  title: z.string().nullable(),
-  /** A recheck is due on a date; the other sources are due at an instant. */
-  dueOn: calendarDateSchema.nullable(),
-  dueAt: instantSchema.nullable(),
-  completedAt: instantSchema.nullable(),
-  isSkipped: z.boolean(),
-});
+export const taskSchema = z
+  .object({
+    id: idSchema,
+    source: z.enum(['recheck', 'manual', 'dose']),
+    animalId: idSchema.nullable(),
+    caseId: idSchema.nullable(),
+    courseId: idSchema.nullable(),
+    doseNumber: z.int().positive().nullable(),
+    /** Set for a manual task only. Other titles follow the animal's current tag. */
+    title: z.string().nullable(),
+    /** A recheck is due on a date; the other sources are due at an instant. */
+    dueOn: calendarDateSchema.nullable(),
+    dueAt: instantSchema.nullable(),
+    completedAt: instantSchema.nullable(),
+    isSkipped: z.boolean(),
+  })
+  .refine(({ dueOn, dueAt }) => (dueOn === null) !== (dueAt === null), { path: ['dueAt'] })
+  .refine(
+    ({ source, caseId, title, courseId, doseNumber }) =>
+      (source === 'recheck') === (caseId !== null) &&
+      (source === 'manual') === (title !== null) &&
+      (source === 'dose') === (courseId !== null && doseNumber !== null),
+    { path: ['source'] },
+  );
 export type Task = z.infer<typeof taskSchema>;
 
 export function createTask(fields: Pick<Task, 'id' | 'source'> & Partial<Task>): Task {

@@ -18,38 +18,45 @@ export const QUARTER_LABELS: Record<Quarter, string> = {
 const periodSchema = z.int().nonnegative().max(100_000);
 
 /** A treatment stores its own copy of every figure, so a formulary change never rewrites it. */
-export const treatmentSchema = z.object({
-  id: idSchema,
-  animalId: idSchema,
-  /** Null for a routine treatment. */
-  caseId: idSchema.nullable(),
-  courseId: idSchema.nullable(),
-  doseNumber: z.int().positive().nullable(),
-  /** The formulary regimen, or null for a free-text drug. */
-  drugId: idSchema.nullable(),
-  drugName: z.string().min(1),
-  doseUnit: z.enum(DOSE_UNITS),
-  dose: z.number().positive(),
-  concentration: z.number().positive().nullable(),
-  weightKg: weightKgSchema.nullable(),
-  /** Null for tubes. */
-  volumeMl: z.number().positive().nullable(),
-  quarters: z.array(z.enum(QUARTERS)),
-  route: z.enum(ROUTES),
-  site: z.string().nullable(),
-  givenAt: instantSchema,
-  /** Null when no milk time is established and the animal was marked "Not milked for sale". */
-  milkHours: periodSchema.nullable(),
-  /** Set for a dry-cow tube, whose milkHours run from calvedAt or the end of this period. */
-  minDryDays: periodSchema.nullable(),
-  calvedAt: instantSchema.nullable(),
-  meatDays: periodSchema,
-  isExtralabel: z.boolean(),
-  /** The user's answers about the animal classes that the label excludes. */
-  classAnswers: z.record(z.string(), z.boolean()),
-  lotNumber: z.string().nullable(),
-  givenBy: z.string().nullable(),
-});
+export const treatmentSchema = z
+  .object({
+    id: idSchema,
+    animalId: idSchema,
+    /** Null for a routine treatment. */
+    caseId: idSchema.nullable(),
+    courseId: idSchema.nullable(),
+    doseNumber: z.int().positive().nullable(),
+    /** The formulary regimen, or null for a free-text drug. */
+    drugId: idSchema.nullable(),
+    drugName: z.string().min(1),
+    doseUnit: z.enum(DOSE_UNITS),
+    dose: z.number().positive(),
+    concentration: z.number().positive().nullable(),
+    weightKg: weightKgSchema.nullable(),
+    /** Null for tubes. */
+    volumeMl: z.number().min(0.1).nullable(),
+    quarters: z.array(z.enum(QUARTERS)),
+    route: z.enum(ROUTES),
+    site: z.string().nullable(),
+    givenAt: instantSchema,
+    /** Null when no milk time is established and the animal was marked "Not milked for sale". */
+    milkHours: periodSchema.nullable(),
+    /** Set for a dry-cow tube, whose milkHours run from calvedAt or the end of this period. */
+    minDryDays: periodSchema.nullable(),
+    calvedAt: instantSchema.nullable(),
+    meatDays: periodSchema,
+    isExtralabel: z.boolean(),
+    /** The user's answers about the animal classes that the label excludes. */
+    classAnswers: z.record(z.string(), z.boolean()),
+    lotNumber: z.string().nullable(),
+    givenBy: z.string().nullable(),
+  })
+  .refine(({ courseId, doseNumber }) => (courseId === null) === (doseNumber === null), {
+    path: ['doseNumber'],
+  })
+  .refine(({ calvedAt, givenAt }) => calvedAt === null || calvedAt > givenAt, {
+    path: ['calvedAt'],
+  });
 export type Treatment = z.infer<typeof treatmentSchema>;
 
 export const courseSchema = z.object({

@@ -28,6 +28,8 @@ function getUniqueKeys(line: BackupLine): string[] {
     keys.push(`tag ${getIdentityKey(line.data.tag)}`);
     if (line.data.eid !== null) keys.push(`EID ${line.data.eid}`);
   }
+  if (line.type === 'drillAttempt' && line.data.mode === 'ranked')
+    keys.push(`the ranked drill of ${line.data.date}`);
   return keys;
 }
 
