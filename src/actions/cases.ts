@@ -1,5 +1,5 @@
 import { ANIMALS, applyAnimalChange, markAnimalUpdated } from '@/db/animals';
-import { CASES } from '@/db/cases';
+import { CASES, listAnimalCases } from '@/db/cases';
 import { loadSettings } from '@/db/settings';
 import { deleteQueuedReport, SIGNAL_REPORTS } from '@/db/signalReports';
 import { deleteRecord, findRecord, insertRecords, requireRecord, saveRecord } from '@/db/table';
@@ -75,12 +75,27 @@ export function closeCase(
   });
 }
 
-/** The diagnosis and the outcome stay as a draft. */
-export function reopenCase({ database }: ActionContext, caseId: string): Promise<void> {
+/** The diagnosis and the outcome stay as a draft, and an animal that the outcome culled returns. */
+export function reopenCase({ database, clock }: ActionContext, caseId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const clinicalCase = requireRecord(await findRecord(transaction, CASES, caseId));
     await saveRecord(transaction, CASES, { ...clinicalCase, closedAt: null });
     await deleteQueuedReport(transaction, caseId);
+
+    const { id, disposition } = requireRecord(
+      await findRecord(transaction, ANIMALS, clinicalCase.animalId),
+    );
+    const cases = await listAnimalCases(transaction, [id]);
+    const isCulledByOtherCase = cases.some(
+      (other) => !isCaseOpen(other) && other.outcome === disposition,
+    );
+    if (disposition === clinicalCase.outcome && !isCulledByOtherCase) {
+      await applyAnimalChange(
+        transaction,
+        { field: 'disposition', value: 'inHerd', animalIds: [id] },
+        clock.getNow(),
+      );
+    }
   });
 }
 

@@ -31,8 +31,12 @@ export function saveExamination(
       id: examinationId ?? createUuid(),
     });
     if (isRecheck) {
-      await completeRechecks(transaction, caseId, clock.getNow(), getLocalDate(input.at));
-      await setRecheck(transaction, context, clinicalCase, input.nextRecheckOn);
+      const examinedOn = getLocalDate(input.at);
+      await completeRechecks(transaction, caseId, clock.getNow(), examinedOn);
+      // A back-dated examination leaves a recheck that fell due after it.
+      if (input.nextRecheckOn !== null || examinedOn === getLocalDate(clock.getNow())) {
+        await setRecheck(transaction, context, clinicalCase, input.nextRecheckOn);
+      }
     }
     await markAnimalUpdated(transaction, clinicalCase.animalId, clock.getNow());
   });

@@ -8,7 +8,13 @@ import {
   rescheduleDoseTasks,
   TASKS,
 } from '@/db/tasks';
-import { COURSES, listAnimalTreatments, setCalvedAt, TREATMENTS } from '@/db/treatments';
+import {
+  COURSES,
+  extendPeriods,
+  listAnimalTreatments,
+  setCalvedAt,
+  TREATMENTS,
+} from '@/db/treatments';
 import type { TreatmentInput } from '@/domain/dosing/treatmentSchema';
 import { UserError } from '@/domain/errors';
 import { createDoseTasks, type Task } from '@/domain/task';
@@ -42,7 +48,8 @@ export function recordTreatments(
     const courses: Course[] = [];
     const tasks: Task[] = [];
 
-    for (const { fields, continuedCourseId } of doses) {
+    for (const { fields, continuedCourseId, extendedDoseIds = [] } of doses) {
+      await extendPeriods(transaction, extendedDoseIds, fields);
       const treatment = {
         ...fields,
         id: createUuid(),
@@ -77,7 +84,8 @@ export function updateTreatment(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const original = requireRecord(await findRecord(transaction, TREATMENTS, treatmentId));
-    const { fields } = requireRecord(doses[0]);
+    const { fields, extendedDoseIds = [] } = requireRecord(doses[0]);
+    await extendPeriods(transaction, extendedDoseIds, fields);
     await saveRecord(transaction, TREATMENTS, {
       ...original,
       ...fields,

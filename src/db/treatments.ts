@@ -36,7 +36,8 @@ function selectTrackedTreatments(
   return queryRecords<Treatment, TrackedTreatment>(
     executor,
     TREATMENTS,
-    `SELECT ${listColumns(TREATMENTS)}, doseCount AS courseDoseCount, ${REMAINING_DOSE_COUNT_SQL}
+    `SELECT ${listColumns(TREATMENTS)}, ${REMAINING_DOSE_COUNT_SQL},
+       doseCount AS courseDoseCount, intervalHours AS courseIntervalHours
      FROM treatments LEFT JOIN courses ON courses.id = courseId ${clauses}`,
     params,
   );
@@ -76,22 +77,28 @@ export function listTreatmentsInRange(
   );
 }
 
-/** The latest treatment with each drug, newest first. The CTE skips from key to key in the index. */
-export function listLatestDrugUses(executor: SqlExecutor): Promise<Treatment[]> {
-  return selectRecords(
+/**
+ * The latest treatment with each drug, newest first, for offering its figures again. A male's milk
+ * hours were never meant for a cow, so they are left out.
+ */
+export async function listLatestDrugUses(executor: SqlExecutor): Promise<Treatment[]> {
+  // The CTE skips from key to key in the index, so the time does not grow with the treatments.
+  const uses = await queryRecords<Treatment, Pick<AnimalSummary, 'sex'>>(
     executor,
     TREATMENTS,
-    `WHERE rowid IN (
-       WITH RECURSIVE drugKeys (usedKey) AS (
-         SELECT min(drugKey) FROM treatments
-         UNION ALL
-         SELECT (SELECT min(drugKey) FROM treatments WHERE drugKey > usedKey)
-         FROM drugKeys WHERE usedKey IS NOT NULL
-       )
-       SELECT (SELECT rowid FROM treatments WHERE drugKey = usedKey ORDER BY givenAt DESC, rowid DESC)
-       FROM drugKeys
-     ) ORDER BY givenAt DESC, rowid DESC`,
+    `WITH RECURSIVE drugKeys (usedKey) AS (
+       SELECT min(drugKey) FROM treatments
+       UNION ALL
+       SELECT (SELECT min(drugKey) FROM treatments WHERE drugKey > usedKey)
+       FROM drugKeys WHERE usedKey IS NOT NULL
+     )
+     SELECT ${listColumns(TREATMENTS)}, sex FROM drugKeys
+     CROSS JOIN treatments ON treatments.rowid =
+       (SELECT rowid FROM treatments WHERE drugKey = usedKey ORDER BY givenAt DESC, rowid DESC)
+     CROSS JOIN animals ON animals.id = animalId
+     ORDER BY givenAt DESC, treatments.rowid DESC`,
   );
+  return uses.map((use) => (use.sex === 'F' ? use : { ...use, milkHours: null }));
 }
 
 /**
@@ -113,7 +120,7 @@ export async function listTreatedAnimals(
        WHERE periodBoundAt IS NULL AND (sex = 'F' OR givenAt + meatDays * 86400000 >= ?1)
        UNION ALL
        SELECT treatments.rowid FROM tasks CROSS JOIN treatments USING (courseId)
-       WHERE completedAt IS NULL
+       WHERE completedAt IS NULL AND source = 'dose'
      )`,
     [since],
   );
@@ -135,4 +142,18 @@ export async function setCalvedAt(
     calvedAt,
     JSON.stringify(treatmentIds),
   ]);
+}
+
+/** Marks treatmentIds extralabel and raises their periods. SQL's max keeps an unknown one unknown. */
+export async function extendPeriods(
+  executor: SqlExecutor,
+  treatmentIds: readonly string[],
+  { milkHours, meatDays }: Pick<Treatment, 'milkHours' | 'meatDays'>,
+): Promise<void> {
+  if (treatmentIds.length === 0) return;
+  await executor.run(
+    `UPDATE treatments SET isExtralabel = 1, milkHours = max(milkHours, ?), meatDays = max(meatDays, ?)
+     WHERE id ${IN_JSON_ARRAY}`,
+    [milkHours, meatDays, JSON.stringify(treatmentIds)],
+  );
 }

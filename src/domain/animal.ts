@@ -87,6 +87,8 @@ export type AnimalSummary = Pick<
 export interface Measurement {
   value: number;
   at: number;
+  /** Typed for a dose, not recorded for the animal. */
+  isEstimate?: boolean;
 }
 
 /** An animal with its newest weight and score, whether typed or examined. */

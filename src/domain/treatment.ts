@@ -70,6 +70,7 @@ export type Course = z.infer<typeof courseSchema>;
 /** A treatment with the state of its course. */
 export interface TrackedTreatment extends Treatment {
   courseDoseCount: number | null;
+  courseIntervalHours: number | null;
   /** The open dose tasks of the course; 0 outside a course. */
   remainingDoseCount: number;
 }

@@ -75,6 +75,7 @@ export function buildTreatment(fields: Partial<TrackedTreatment> = {}): TrackedT
     courseId: null,
     doseNumber: null,
     courseDoseCount: null,
+    courseIntervalHours: null,
     remainingDoseCount: 0,
     drugId: null,
     drugName: 'Drug A',

@@ -14,10 +14,10 @@ import { Text } from '../Text';
 
 const STALE_WEIGHT_DAYS = 30;
 
-export function WeightDate({ weighedAt }: { weighedAt: number }): ReactNode {
+export function WeightDate({ weight: { at, isEstimate } }: { weight: Measurement }): ReactNode {
   const format = useTimeFormat();
-  const text = `Weighed ${formatDate(getLocalDate(weighedAt), format)}`;
-  if (format.now - weighedAt <= STALE_WEIGHT_DAYS * DAY_MS) return <FieldHint>{text}</FieldHint>;
+  const text = `${isEstimate ? 'Estimated' : 'Weighed'} ${formatDate(getLocalDate(at), format)}`;
+  if (format.now - at <= STALE_WEIGHT_DAYS * DAY_MS) return <FieldHint>{text}</FieldHint>;
   return (
     <Text
       variant="caption"
@@ -52,7 +52,7 @@ export function WeightField({ weightUnit, prefilledWeight, ...props }: Props): R
       hint={
         <Column>
           <WeightConversion text={props.value} unit={weightUnit} />
-          {isUnchanged && <WeightDate weighedAt={prefilledWeight.at} />}
+          {isUnchanged && <WeightDate weight={prefilledWeight} />}
         </Column>
       }
       {...props}

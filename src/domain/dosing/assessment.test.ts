@@ -145,6 +145,11 @@ describe('label periods', () => {
       { treatments: buildEarlierDoses('oxytetracycline-200-daily', 72) },
     ],
     [
+      'a daily dose on the day after a long-acting one',
+      'oxytetracycline-200-daily',
+      { treatments: buildEarlierDoses('oxytetracycline-200-single', 24) },
+    ],
+    [
       'an earlier dose typed by its brand',
       'tulathromycin-100-sc',
       { treatments: [buildTreatment({ drugName: 'Draxxin' })] },

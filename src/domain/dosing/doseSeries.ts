@@ -55,10 +55,7 @@ export function findDoseSeries(drug: Drug, dose: Dose, history: readonly Treatme
     .filter((treatment) => sharesTarget(treatment, dose) && sharesIngredient(treatment, drug))
     .sort((left, right) => left.givenAt - right.givenAt);
   const earlierDoses = relatedDoses.filter(({ givenAt }) => givenAt <= dose.givenAt).reverse();
-  // A later extralabel dose already has the vet's own times, so it does not change this one.
-  const laterDoses = relatedDoses.filter(
-    ({ givenAt, isExtralabel }) => givenAt > dose.givenAt && !isExtralabel,
-  );
+  const laterDoses = relatedDoses.filter(({ givenAt }) => givenAt > dose.givenAt);
   return {
     earlierDoses: takeUntilGap(earlierDoses, dose.givenAt, maxGapMs),
     laterDoses: takeUntilGap(laterDoses, dose.givenAt, maxGapMs),

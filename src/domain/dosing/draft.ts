@@ -28,6 +28,8 @@ export interface DrugFields extends Record<PeriodName, string | null> {
   site: string;
   isNotMilked: boolean | null;
   isDryCow: boolean;
+  /** The deviations that were shown when the periods were typed. */
+  knownDeviations: string[];
   classAnswers: Treatment['classAnswers'];
   doseCount: string | null;
   intervalHours: string;
@@ -48,6 +50,7 @@ export const EMPTY_DRUG_FIELDS: DrugFields = {
   ...UNTYPED_PERIODS,
   isNotMilked: null,
   isDryCow: false,
+  knownDeviations: [],
   classAnswers: {},
   doseCount: null,
   intervalHours: '24',
@@ -66,6 +69,10 @@ export function formatPeriodInputs({
   };
 }
 
+function getDefaultQuarters(isDryCow: boolean): Quarter[] {
+  return isDryCow ? [...QUARTERS] : [];
+}
+
 export function getRegimenFields(drug: Drug): DrugFields {
   const isDryCow = drug.milk.kind === 'dryCow';
   return {
@@ -74,7 +81,7 @@ export function getRegimenFields(drug: Drug): DrugFields {
     drugName: drug.genericName,
     doseUnit: drug.dose.unit,
     concentration: formatDecimalInput(drug.concentration),
-    quarters: isDryCow ? [...QUARTERS] : [],
+    quarters: getDefaultQuarters(isDryCow),
     route: drug.route,
     site: drug.site ?? '',
     isDryCow,
@@ -109,7 +116,7 @@ export function getRepeatFields(
   isSameAnimal: boolean,
 ): DrugFields {
   const recorded = getRecordedFields(previous);
-  const quarters = isSameAnimal || recorded.isDryCow ? previous.quarters : [];
+  const quarters = isSameAnimal ? previous.quarters : getDefaultQuarters(recorded.isDryCow);
   if (previous.drugId === null) return { ...recorded, ...formatPeriodInputs(previous), quarters };
   // The regimen has been retired, so its periods are no longer offered.
   if (drug === null) return { ...recorded, quarters };

@@ -1,11 +1,7 @@
 import type { Drug } from '@penside/contract';
 
-import {
-  type Assessment,
-  type DosingContext,
-  getOtherTreatments,
-  getSolePatient,
-} from './assessment';
+import type { Assessment } from './assessment';
+import { type DosingContext, getOtherTreatments, getSolePatient } from './context';
 import {
   type DrugFields,
   EMPTY_DRUG_FIELDS,
@@ -69,9 +65,10 @@ export function getChosenDrugFields(
       lotNumber: latestUse.lotNumber ?? '',
     };
   if (drug) return getRegimenFields(drug);
-  // Figures that were typed before any drug was named are this drug's. Another drug's periods never are.
+  // Figures that were typed before any drug was named are this drug's.
   if (current.drugName === '') return choice;
-  return { ...(current.drugId === null ? UNTYPED_PERIODS : EMPTY_DRUG_FIELDS), ...choice };
+  const isRenaming = context.original !== null && current.drugId === null;
+  return { ...(isRenaming ? UNTYPED_PERIODS : EMPTY_DRUG_FIELDS), ...choice };
 }
 
 /**

@@ -11,14 +11,23 @@ import type { Treatment } from '../treatment';
 /** How the drug is to be given. A null figure has not been typed yet and is not judged. */
 export interface DrugUse extends Pick<
   Treatment,
-  'doseUnit' | 'concentration' | 'givenAt' | 'classAnswers'
+  | 'drugId'
+  | 'drugName'
+  | 'doseUnit'
+  | 'concentration'
+  | 'weightKg'
+  | 'quarters'
+  | 'givenAt'
+  | 'classAnswers'
 > {
   route: Route;
   dose: number | null;
   site: string;
   /** This dose and those that a new course would add. */
-  plannedDoseCount: number;
-  plannedIntervalHours: number | null;
+  addedDoseCount: number;
+  /** Of the course, new or stored, that the dose belongs to. 1 and null outside a course. */
+  courseDoseCount: number;
+  courseIntervalHours: number | null;
 }
 
 export interface LabelCheck {
@@ -57,17 +66,36 @@ function findProductDeviations(drug: Drug, use: DrugUse, isFirstDose: boolean): 
   return deviations;
 }
 
+/** Whether a recorded dose could have been one of this regimen, as when a course is extended. */
+function fitsRegimen(
+  drug: Drug,
+  { drugId, drugName, route, dose, minDryDays }: Treatment,
+): boolean {
+  const isSameProduct =
+    drugName === drug.genericName && minDryDays === getLabelPeriods(drug).minDryDays;
+  return (
+    drugId === drug.id ||
+    (isSameProduct &&
+      getLabelRoutes(drug).includes(route) &&
+      dose >= drug.dose.min &&
+      dose <= drug.dose.max)
+  );
+}
+
 function findCountDeviations(
   { doseCountMin, doseCountMax }: Drug,
   use: DrugUse,
   series: DoseSeries,
 ): string[] {
-  const doseCount = series.earlierDoses.length + use.plannedDoseCount + series.laterDoses.length;
+  const doseCount = Math.max(
+    use.courseDoseCount,
+    series.earlierDoses.length + use.addedDoseCount + series.laterDoses.length,
+  );
   if (doseCountMax !== null && doseCount > doseCountMax) {
     return [`This makes ${doseCount} doses, and the label allows ${doseCountMax}`];
   }
   // One dose without a course is not too few, since more may follow.
-  if (doseCountMin !== null && use.plannedDoseCount > 1 && doseCount < doseCountMin) {
+  if (doseCountMin !== null && use.courseDoseCount > 1 && doseCount < doseCountMin) {
     return [`The label’s course has at least ${formatCount(doseCountMin, 'dose')}`];
   }
   return [];
@@ -84,13 +112,13 @@ function findIntervalDeviations(
   const { intervalHours } = drug;
 
   if (intervalHours === null) {
-    const isRepeated = gapsHours.length > 0 || use.plannedDoseCount > 1;
+    const isRepeated = gapsHours.length > 0 || use.courseDoseCount > 1;
     const hasMeatPeriod = (getLabelPeriods(drug).meatDays ?? 0) > 0;
     return isRepeated && hasMeatPeriod && drug.doseCountMax === null
       ? ['The label does not cover a repeat during the withdrawal']
       : [];
   }
-  if (use.plannedIntervalHours !== null && use.plannedIntervalHours !== intervalHours) {
+  if (use.courseIntervalHours !== null && use.courseIntervalHours !== intervalHours) {
     return [`The label’s interval is ${intervalHours} h`];
   }
   return gapsHours
@@ -126,10 +154,17 @@ export function checkLabelUse(
     ({ excludes, requires }) =>
       (excludes && checkClass(excludes) === true) || (requires && checkClass(requires) === false),
   );
+  // A later extralabel dose already has the vet's own times, so it does not change this one.
+  const laterDoses = series.laterDoses.filter(({ isExtralabel }) => !isExtralabel);
+  const countedSeries = { ...series, laterDoses };
+  const mixesRegimens = [...series.earlierDoses, ...laterDoses].some(
+    (dose) => !fitsRegimen(drug, dose),
+  );
   const deviations = [
     ...findProductDeviations(drug, use, series.earlierDoses.length === 0),
-    ...findCountDeviations(drug, use, series),
-    ...findIntervalDeviations(drug, use, series),
+    ...findCountDeviations(drug, use, countedSeries),
+    ...findIntervalDeviations(drug, use, countedSeries),
+    ...(mixesRegimens ? ['This drug was also given under another regimen'] : []),
     ...brokenRules.map(({ text }) => text),
   ];
 

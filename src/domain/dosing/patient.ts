@@ -1,10 +1,12 @@
 import { isCulled, type MeasuredAnimal, type Measurement } from '../animal';
 import type { Case } from '../case';
 import { findMax } from '../collections';
-import { DAY_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 import { getDrugKey, type TrackedTreatment, type Treatment } from '../treatment';
 
 const ANSWER_RETENTION_DAYS = 7;
+// A later dose starts afresh, so that a forgotten course cannot absorb a new one.
+const MAX_DOSE_DELAY_DAYS = 3;
 
 export interface Patient {
   animal: MeasuredAnimal;
@@ -16,21 +18,15 @@ export interface Patient {
 
 type Dose = Pick<Treatment, 'drugId' | 'drugName' | 'quarters' | 'givenAt'>;
 
-/** The animal's weight, or a different one that was typed for a later dose. */
-export function getDosingWeight({
-  animal: { latestWeight },
-  treatments,
-}: Patient): Measurement | null {
-  const laterDoses = treatments.filter(
-    ({ weightKg, givenAt }) => weightKg !== null && givenAt >= (latestWeight?.at ?? 0),
-  );
-  const weightKg = laterDoses[0]?.weightKg;
-  if (!weightKg || weightKg === latestWeight?.value) return latestWeight;
+/** The animal's recorded weight or, if it has none, the one that was typed for its last dose. */
+export function getDosingWeight({ animal, treatments }: Patient): Measurement | null {
+  const value = treatments.find(({ weightKg }) => weightKg !== null)?.weightKg;
+  if (animal.latestWeight || !value) return animal.latestWeight;
   // A weight that was only carried from dose to dose keeps the date on which it was typed.
-  const usedAt = laterDoses
-    .filter((dose) => dose.weightKg === weightKg)
+  const usedAt = treatments
+    .filter(({ weightKg }) => weightKg === value)
     .map(({ givenAt }) => givenAt);
-  return { value: weightKg, at: Math.min(...usedAt) };
+  return { value, at: Math.min(...usedAt), isEstimate: true };
 }
 
 function findSameDrugDoses({ treatments }: Patient, dose: Dose): TrackedTreatment[] {
@@ -46,7 +42,10 @@ export function findContinuedDose(patient: Patient, dose: Dose): TrackedTreatmen
       remainingDoseCount > 0 && quarters.every((quarter) => dose.quarters.includes(quarter)),
   );
   const latestDose = findMax(courseDoses, ({ givenAt }) => givenAt);
-  return latestDose && latestDose.givenAt <= dose.givenAt ? latestDose : null;
+  if (!latestDose) return null;
+  const gapMs = dose.givenAt - latestDose.givenAt;
+  const maxGapMs = (latestDose.courseIntervalHours ?? 0) * HOUR_MS + MAX_DOSE_DELAY_DAYS * DAY_MS;
+  return gapMs >= 0 && gapMs <= maxGapMs ? latestDose : null;
 }
 
 /** The answers given for this drug and animal in the last week, so that a course asks once. */

@@ -1,9 +1,6 @@
-import {
-  type Assessment,
-  type DosingContext,
-  getOtherTreatments,
-  type PatientDose,
-} from './assessment';
+import type { Assessment } from './assessment';
+import { type DosingContext, getOtherTreatments } from './context';
+import type { PatientDose } from './patientDose';
 import { createPeriodSchemas } from './treatmentSchema';
 import { parseDecimal } from '../decimal';
 import type { TimeFormat } from '../timeFormat';
@@ -47,10 +44,9 @@ export function previewHold(
     context.original && getRetainedCalving(context.original, { ...periods, givenAt });
 
   function previewDose({ patient, continuedDose }: PatientDose): TreatmentHoldText {
-    const editedDose = patient?.treatments.find(({ id }) => id === context.original?.id);
     const plannedDoseCount =
       continuedDose?.remainingDoseCount ?? parseDecimal(values.doseCount) ?? 1;
-    const remainingDoseCount = editedDose?.remainingDoseCount ?? plannedDoseCount - 1;
+    const remainingDoseCount = context.original?.remainingDoseCount ?? plannedDoseCount - 1;
     const dose: WithdrawalTreatment = {
       id: '',
       drugName: values.drugName,

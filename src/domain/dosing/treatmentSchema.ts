@@ -1,9 +1,9 @@
 import { ROUTES } from '@penside/contract';
 import { z } from 'zod';
 
-import { assessDraft, type Assessment, type DosingContext, type FilledDraft } from './assessment';
+import { assessDraft, type Assessment, type FilledDraft } from './assessment';
+import type { DosingContext } from './context';
 import type { TreatmentDraft } from './draft';
-import { getDosingWeight } from './patient';
 import { WEIGHT_RANGE_KG } from '../animal';
 import { DOSE_UNIT_TEXT, isDosedByWeight } from '../dose';
 import {
@@ -23,7 +23,11 @@ const MAX_COURSE_DOSES = 60;
 export type TreatmentFields = Omit<Treatment, 'id' | 'courseId' | 'doseNumber' | 'calvedAt'>;
 
 export interface TreatmentInput {
-  doses: { fields: TreatmentFields; continuedCourseId: string | null }[];
+  doses: {
+    fields: TreatmentFields;
+    continuedCourseId: string | null;
+    extendedDoseIds?: string[];
+  }[];
   /** Started for each dose that does not continue a course. */
   newCourse: Pick<Course, 'doseCount' | 'intervalHours'> | null;
 }
@@ -39,7 +43,7 @@ function createPositiveSchema(blankMessage: string): z.ZodType<number> {
 export function needsWeight({ doseUnit }: FilledDraft, { patients }: DosingContext): boolean {
   return (
     isDosedByWeight(doseUnit) &&
-    (patients.length <= 1 || patients.some((patient) => !getDosingWeight(patient)))
+    (patients.length <= 1 || patients.some((patient) => !patient.animal.latestWeight))
   );
 }
 
@@ -111,20 +115,22 @@ function createFilledSchema(
     })
     .transform(({ weight: _weight, doseCount, intervalHours, ...commonFields }) => ({
       newCourse: doseCount > 1 && intervalHours !== null ? { doseCount, intervalHours } : null,
-      doses: doses.flatMap(({ patient, weightKg, volumeMl, continuedDose, labelCheck }) => {
-        if (patient === null) return [];
-        const fields: TreatmentFields = {
-          ...commonFields,
-          animalId: patient.animal.id,
-          caseId: values.caseId ?? continuedDose?.caseId ?? null,
-          drugId: values.drugId,
-          doseUnit: values.doseUnit,
-          weightKg: isDosedByWeight(values.doseUnit) ? weightKg : null,
-          volumeMl,
-          isExtralabel: labelCheck.deviations.length > 0,
-        };
-        return { fields, continuedCourseId: continuedDose?.courseId ?? null };
-      }),
+      doses: doses.flatMap(
+        ({ patient, weightKg, volumeMl, continuedDose, labelCheck, extendedDoseIds }) => {
+          if (patient === null) return [];
+          const fields: TreatmentFields = {
+            ...commonFields,
+            animalId: patient.animal.id,
+            caseId: values.caseId ?? continuedDose?.caseId ?? null,
+            drugId: values.drugId,
+            doseUnit: values.doseUnit,
+            weightKg: isDosedByWeight(values.doseUnit) ? weightKg : null,
+            volumeMl,
+            isExtralabel: labelCheck.deviations.length > 0,
+          };
+          return { fields, extendedDoseIds, continuedCourseId: continuedDose?.courseId ?? null };
+        },
+      ),
     }));
 }
 

@@ -12,7 +12,8 @@ const RUN_PARAMETERS = { seed: 20270109, numRuns: 1000 };
 const { shape } = animalSchema;
 const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH).nullable();
 const pastDateSchema = calendarDateSchema.refine((date) => date <= TODAY).nullable();
-const importedAnimalSchema = animalSchema
+const importedAnimalSchema = z
+  .object(shape)
   .pick({ eid: true, sex: true, weightKg: true, bcs: true })
   .extend({
     tag: shape.tag.max(MAX_TAG_LENGTH),

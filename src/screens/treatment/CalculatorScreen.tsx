@@ -53,8 +53,9 @@ function Calculator({ data, drugId, onChangeAnimals }: Props): ReactNode {
 
   function handlePick({ id }: { id: string }): void {
     isAttachPendingRef.current = pickerPurpose === 'attach';
-    // Attaching keeps the weight that the dose was calculated with.
-    if (pickerPurpose === 'calculate') dosing.form.setValues({ weight: null });
+    // Attaching keeps the figures on screen. Choosing an animal brings that animal's weight.
+    const { dose, weight } = dosing.assessment.values;
+    dosing.form.setValues(pickerPurpose === 'attach' ? { dose, weight } : { weight: null });
     onChangeAnimals([id]);
   }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChipsField } from '@/components/form/ChoiceFields';
 import { type Case, getCaseTitle } from '@/domain/case';
-import { getSolePatient } from '@/domain/dosing/assessment';
+import { getSolePatient } from '@/domain/dosing/context';
 import { formatDate } from '@/domain/timeFormat';
 import { useTimeFormat } from '@/services/NowContext';
 

@@ -11,6 +11,8 @@ import { DOSE_UNIT_TEXT } from '@/domain/dose';
 import { needsWeight } from '@/domain/dosing/treatmentSchema';
 import { capitalizeText } from '@/domain/text';
 import { QUARTER_LABELS, QUARTERS } from '@/domain/treatment';
+import { MetaText } from '@/components/Text';
+import { formatWeight } from '@/domain/units';
 import { useServices } from '@/services/ServicesContext';
 
 import type { DosingForm } from './useDosingForm';
@@ -25,6 +27,7 @@ export function DoseFields({ dosing }: { dosing: DosingForm }): ReactNode {
   const isTube = values.doseUnit === 'tube/quarter';
   const isWeightPrefilled = prefilledWeight && form.values.weight === null && !context.original;
   const isGroup = context.patients.length > 1;
+  const lastDoseWeightKg = isGroup ? null : assessment.doses[0]?.continuedDose?.weightKg;
 
   function changeUnit(doseUnit: DoseUnit): void {
     setIsChoosingUnit(false);
@@ -80,7 +83,14 @@ export function DoseFields({ dosing }: { dosing: DosingForm }): ReactNode {
         </FieldRow>
         <Row justify="space-between">
           <Column fill>
-            {weightField && isWeightPrefilled && <WeightDate weighedAt={prefilledWeight.at} />}
+            {weightField && isWeightPrefilled && <WeightDate weight={prefilledWeight} />}
+            {weightField &&
+              lastDoseWeightKg &&
+              lastDoseWeightKg !== assessment.doses[0]?.weightKg && (
+                <MetaText color="warning">
+                  The last dose used {formatWeight(lastDoseWeightKg, weightUnit)}
+                </MetaText>
+              )}
           </Column>
           <Link label="Change dose unit" onPress={() => setIsChoosingUnit(!isChoosingUnit)} />
         </Row>

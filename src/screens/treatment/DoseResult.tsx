@@ -4,7 +4,8 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { MetaText, Text } from '@/components/Text';
 import { type Administration, isDosedByWeight, planAdministration } from '@/domain/dose';
-import type { Assessment, FilledDraft, PatientDose } from '@/domain/dosing/assessment';
+import type { Assessment, FilledDraft } from '@/domain/dosing/assessment';
+import type { PatientDose } from '@/domain/dosing/patientDose';
 import { formatVolume } from '@/domain/treatment';
 import { formatMeasurement } from '@/domain/units';
 

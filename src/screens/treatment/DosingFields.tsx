@@ -25,6 +25,12 @@ export function DosingFields({ dosing }: { dosing: DosingForm }): ReactNode {
         findRouteDangers(drug, values.route).map((danger) => (
           <Notice key={danger} tone="error" title="Do not use this route" message={danger} />
         ))}
+      {assessment.hasMixedLoading && (
+        <Notice
+          tone="warning"
+          message="Only some of these animals have had the loading dose. Treat them as separate groups."
+        />
+      )}
       {isGroup && <GroupTotal assessment={assessment} />}
       {!isGroup && doses[0] && values.doseUnit !== 'tube/quarter' && (
         <DoseResult assessment={assessment} dose={doses[0]} />

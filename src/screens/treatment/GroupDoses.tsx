@@ -9,8 +9,8 @@ import { MetaText, Text } from '@/components/Text';
 import { WeightDate } from '@/components/form/WeightField';
 import { parseDecimal, sumNumbers } from '@/domain/decimal';
 import { isDosedByWeight, planAdministration } from '@/domain/dose';
-import type { Assessment, PatientDose } from '@/domain/dosing/assessment';
-import { getDosingWeight } from '@/domain/dosing/patient';
+import type { Assessment } from '@/domain/dosing/assessment';
+import type { PatientDose } from '@/domain/dosing/patientDose';
 import { formatCount, joinDetails } from '@/domain/text';
 import { formatVolume } from '@/domain/treatment';
 import { formatWeight } from '@/domain/units';
@@ -58,7 +58,7 @@ export function GroupDoseList({
     continuedDose,
   }: PatientDose): ReactNode {
     if (!patient) return null;
-    const recordedWeight = getDosingWeight(patient);
+    const recordedWeight = patient.animal.latestWeight;
     const weightText =
       usesWeight &&
       weightKg !== null &&
@@ -83,7 +83,7 @@ export function GroupDoseList({
           )
         }
       >
-        {usesWeight && recordedWeight && <WeightDate weighedAt={recordedWeight.at} />}
+        {usesWeight && recordedWeight && <WeightDate weight={recordedWeight} />}
       </ListRow>
     );
   }

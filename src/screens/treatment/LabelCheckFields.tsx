@@ -19,6 +19,7 @@ export function LabelCheckFields({
 }): ReactNode {
   const { values, questions, deviations, doses } = assessment;
   const { onChange, error } = form.bindField('classAnswers');
+  const hasLaterDoses = doses.some(({ extendedDoseIds }) => extendedDoseIds.length > 0);
   const isProhibited = doses.some(({ labelCheck }) => labelCheck.isProhibited);
 
   return (
@@ -46,6 +47,7 @@ export function LabelCheckFields({
           <BulletList items={deviations} variant="meta" />
           <Text variant="meta" weight="medium">
             The label’s times don’t apply. Enter your own.
+            {hasLaterDoses && ' They also lengthen those of the later doses.'}
           </Text>
         </Notice>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { useFeedback } from '@/components/feedback/FeedbackContext';
 import { FormScreen } from '@/components/form/FormScreen';
-import { getSolePatient } from '@/domain/dosing/assessment';
+import { getSolePatient } from '@/domain/dosing/context';
 import { EMPTY_DRUG_FIELDS, getRepeatFields, type TreatmentDraft } from '@/domain/dosing/draft';
 import { findDrug, type Reference } from '@/domain/reference';
 import { formatCount, joinDetails } from '@/domain/text';
@@ -24,12 +24,20 @@ interface Props {
 function getInitialValues({ data, params }: Props, reference: Reference): Partial<TreatmentDraft> {
   const patient = getSolePatient(data);
   const repeated = patient?.treatments.find(({ id }) => id === params.repeatedTreatmentId);
-  if (!repeated) return { caseId: params.caseId ?? patient?.openCases[0]?.id ?? null };
+  const openCaseIds: (string | null)[] = patient?.openCases.map(({ id }) => id) ?? [];
+  const defaultCaseId = params.caseId ?? openCaseIds[0] ?? null;
+  if (!repeated) return { caseId: defaultCaseId };
+
+  // A new dose joins a closed case only to finish its course.
+  const keepsCase =
+    repeated.caseId === null ||
+    repeated.remainingDoseCount > 0 ||
+    openCaseIds.includes(repeated.caseId);
 
   const latestUse = data.latestDrugUses.find((use) => getDrugKey(use) === getDrugKey(repeated));
   return {
     ...getRepeatFields(repeated, findDrug(reference, repeated.drugId), true),
-    caseId: repeated.caseId,
+    caseId: keepsCase ? repeated.caseId : defaultCaseId,
     lotNumber: latestUse?.lotNumber ?? '',
   };
 }

@@ -6,7 +6,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { MetaText, Text } from '@/components/Text';
 import { FieldRow } from '@/components/form/LabeledField';
 import { NumberField } from '@/components/form/TextField';
-import { formatPeriodInputs } from '@/domain/dosing/draft';
+import { getTypedPeriods } from '@/domain/dosing/periodPrefill';
+import { formatPeriodInputs, type TreatmentDraft } from '@/domain/dosing/draft';
 import { findReusablePeriods } from '@/domain/dosing/drugChoice';
 import { formatMeatPeriod, formatMilkPeriod } from '@/domain/dosing/label';
 import { previewHold } from '@/domain/dosing/preview';
@@ -38,8 +39,16 @@ function HoldPreview({
 
 export function WithdrawalFields({ dosing }: { dosing: DosingForm }): ReactNode {
   const { form, context, assessment, latestDrugUses, bindPrefilledField } = dosing;
-  const { drug, values, offersNotMilked } = assessment;
+  const { drug, values, deviations } = assessment;
   const reusablePeriods = findReusablePeriods(assessment, context, latestDrugUses);
+
+  function setPeriods(changes: Partial<TreatmentDraft>): void {
+    form.setValues({
+      ...getTypedPeriods(form.values, deviations),
+      ...changes,
+      knownDeviations: deviations,
+    });
+  }
 
   return (
     <>
@@ -62,7 +71,7 @@ export function WithdrawalFields({ dosing }: { dosing: DosingForm }): ReactNode 
           keyboardType="number-pad"
           hint={<HoldPreview product="milk" dosing={dosing} />}
           {...bindPrefilledField('milkHours')}
-          onChange={(milkHours) => form.setValues({ milkHours, isNotMilked: false })}
+          onChange={(milkHours) => setPeriods({ milkHours, isNotMilked: false })}
         />
         <NumberField
           label="Meat withdrawal"
@@ -70,6 +79,7 @@ export function WithdrawalFields({ dosing }: { dosing: DosingForm }): ReactNode 
           keyboardType="number-pad"
           hint={<HoldPreview product="meat" dosing={dosing} />}
           {...bindPrefilledField('meatDays')}
+          onChange={(meatDays) => setPeriods({ meatDays })}
         />
       </FieldRow>
       {values.isDryCow && (
@@ -78,18 +88,19 @@ export function WithdrawalFields({ dosing }: { dosing: DosingForm }): ReactNode 
           unit="days"
           keyboardType="number-pad"
           {...bindPrefilledField('minDryDays')}
+          onChange={(minDryDays) => setPeriods({ minDryDays })}
         />
       )}
       {reusablePeriods && (
         <Link
           label={`Use my last times (milk: ${formatMilkPeriod(reusablePeriods)}; meat: ${formatMeatPeriod(reusablePeriods)})`}
-          onPress={() => form.setValues(formatPeriodInputs(reusablePeriods))}
+          onPress={() => setPeriods(formatPeriodInputs(reusablePeriods))}
         />
       )}
-      {offersNotMilked && (
+      {values.offersNotMilked && (
         <SwitchRow
           label={NOT_MILKED_TEXT}
-          description="The label has no milk time. Type one, or switch this on."
+          description="No milk time is known. Type one, or switch this on."
           value={values.isNotMilked}
           onChange={(isNotMilked) => form.setValues({ isNotMilked })}
         />

@@ -4,12 +4,13 @@ import {
   useValidatedForm,
   type ValidatedForm,
 } from '@/components/form/useValidatedForm';
-import { assessDraft, type Assessment, type DosingContext } from '@/domain/dosing/assessment';
+import { assessDraft, type Assessment } from '@/domain/dosing/assessment';
+import type { DosingContext } from '@/domain/dosing/context';
 import { getConfirmations } from '@/domain/dosing/confirmations';
 import { EMPTY_DRUG_FIELDS, type TreatmentDraft } from '@/domain/dosing/draft';
 import type { PeriodName } from '@/domain/dosing/label';
 import { createTreatmentSchema, type TreatmentInput } from '@/domain/dosing/treatmentSchema';
-import type { Treatment } from '@/domain/treatment';
+import type { TrackedTreatment, Treatment } from '@/domain/treatment';
 import { useReference } from '@/hooks/reference';
 import { useSettings } from '@/hooks/settings';
 import type { DosingData } from '@/hooks/treatments';
@@ -31,7 +32,7 @@ export interface DosingForm {
 export function useDosingForm(
   { patients, latestDrugUses }: DosingData,
   initialValues: Partial<TreatmentDraft>,
-  original: Treatment | null = null,
+  original: TrackedTreatment | null = null,
 ): DosingForm {
   const { haptics } = useServices();
   const { requestConfirmation } = useFeedback();

@@ -104,6 +104,15 @@ describe('an open case', () => {
     expect(screen.getByLabelText('Final diagnosis: Foot rot')).toBeOnTheScreen();
   });
 
+  it('returns the animal to the herd when a case closed as died is reopened', async () => {
+    await closeOpenCase('Foot rot', 'Died');
+    await press('Reopen');
+
+    expect(phone.selectRows('SELECT disposition FROM animals')).toEqual([
+      { disposition: 'inHerd' },
+    ]);
+  });
+
   it('links to the monograph of its diagnosis once closed', async () => {
     await closeOpenCase('Foot rot');
     await press('Read monograph');

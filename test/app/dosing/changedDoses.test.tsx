@@ -1,0 +1,80 @@
+import type { Animal } from '@/domain/animal';
+import { DAY_MS } from '@/domain/time';
+
+import { getRegimenDose } from '../../../dev/demo/regimenDose';
+import { NOW } from '../../support/builders';
+import { createFakePhone, type FakePhone } from '../../support/fakePhone';
+import {
+  expectFields,
+  fill,
+  fillDose,
+  launchOnAnimal,
+  pickDate,
+  press,
+  selectOption,
+} from '../../support/screenActions';
+
+const PENICILLIN = 'penicillin-g-procaine-im';
+
+let phone: FakePhone;
+let animal: Animal;
+
+beforeEach(async () => {
+  phone = await createFakePhone();
+  animal = await phone.addAnimal({ weightKg: 600, birthDate: '2022-01-01' });
+});
+
+it('clears a typed period when the dose then leaves the label', async () => {
+  await launchOnAnimal(phone);
+  await press('Treat');
+  await selectOption('Drug', 'LA-200 single', /^Oxytetracycline/);
+  await fill({ 'Meat withdrawal': '30', 'Dose, mg/kg': '40' });
+
+  expectFields({ 'Meat withdrawal': '' });
+});
+
+it('does not carry the figures of one free-text drug to another', async () => {
+  await launchOnAnimal(phone);
+  await press('Treat');
+  await fillDose();
+  await selectOption('Drug', 'Drug B');
+
+  expectFields({ 'Dose, mg/kg': '', 'Milk withdrawal': '', 'Meat withdrawal': '' });
+});
+
+it('gives a later dose the periods of an extralabel dose that is back-dated before it', async () => {
+  await phone.addTreatment(animal, getRegimenDose(PENICILLIN, 600));
+  await launchOnAnimal(phone);
+  await press('Treat', /^Penicillin/);
+  await pickDate(phone, 'Given', '2027-01-07T09:40');
+  await fill({ 'Dose, IU/kg': '22000', 'Milk withdrawal': '120', 'Meat withdrawal': '30' });
+  await press('Save');
+
+  expect(
+    phone.selectRows('SELECT milkHours, meatDays FROM treatments WHERE givenAt = ?', [NOW]),
+  ).toEqual([{ milkHours: 120, meatDays: 30 }]);
+});
+
+it('starts afresh when the open course of the drug was forgotten weeks ago', async () => {
+  await phone.addTreatment(
+    animal,
+    { givenAt: NOW - 40 * DAY_MS },
+    { doseCount: 3, intervalHours: 24 },
+  );
+  await launchOnAnimal(phone);
+  await press('Treat', 'Drug A');
+  await fill({ 'Milk withdrawal': '72', 'Meat withdrawal': '28' });
+  await press('Save');
+
+  expect(phone.selectRows('SELECT courseId FROM treatments WHERE givenAt = ?', [NOW])).toEqual([
+    { courseId: null },
+  ]);
+});
+
+it('prefills the recorded weight, not one that was typed for a later dose', async () => {
+  await phone.addTreatment(animal, { weightKg: 450 });
+  await launchOnAnimal(phone);
+  await press('Treat');
+
+  expectFields({ 'Weight, kg': '600' });
+});
