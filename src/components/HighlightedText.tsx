@@ -4,12 +4,15 @@ import { Text as NativeText } from 'react-native';
 import { joinSegments, markMatches } from '@/domain/herd/highlight';
 import type { HerdQuery } from '@/domain/herd/query';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { getLineHeight } from '@/theme/typography';
 import { RADIUS } from '@/theme/metrics';
 
 import { MetaText, Text } from './Text';
 
 const MAX_SHORT_TAG_LENGTH = 10;
 const LARGE_SUFFIX_LENGTH = 5;
+// A phone takes a line's height from its first span, which would clip the large suffix.
+const PREFIX_STYLE = { lineHeight: getLineHeight('title') };
 
 function MarkedCharacters({
   characters,
@@ -52,7 +55,7 @@ export function TagText({ text, query }: Props): ReactNode {
   return (
     <Text variant="title">
       {prefixLength > 0 && (
-        <MetaText>
+        <MetaText style={PREFIX_STYLE}>
           <MarkedCharacters characters={characters.slice(0, prefixLength)} marks={marks} />
         </MetaText>
       )}

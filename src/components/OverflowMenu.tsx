@@ -3,13 +3,57 @@ import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/theme/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
-import { getTextStyle } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/ThemeContext';
 
+import { useGuardedHandler } from './feedback/useGuardedHandler';
 import { Icon } from './Icon';
 import { type IconAction, IconButton } from './IconButton';
-import { useGuardedHandler } from './feedback/useGuardedHandler';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useOverlay } from './useOverlay';
+
+interface MenuProps {
+  actions: IconAction[];
+  onSelect: (action: IconAction) => void;
+  onDismiss: () => void;
+}
+
+/** The rows are not Paper's, which cut a label off after one line. */
+function OpenMenu({ actions, onSelect, onDismiss }: MenuProps): ReactNode {
+  const styles = useStyles();
+  const { width } = useSafeAreaFrame();
+  const top = useSafeAreaInsets().top + SIZE.control;
+  useOverlay(onDismiss);
+
+  return (
+    <Menu
+      visible
+      anchor={{ x: width, y: top }}
+      onDismiss={onDismiss}
+      elevation={0}
+      style={[styles.menu, { top }]}
+      contentStyle={styles.content}
+    >
+      <View role="menu" style={{ maxWidth: width - SPACING.xl }}>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            role="menuitem"
+            aria-label={action.label}
+            onPress={() => onSelect(action)}
+          >
+            <Row gap="md" style={styles.item}>
+              <Icon name={action.icon} />
+              <Text weight="medium">{action.label}</Text>
+            </Row>
+          </Touchable>
+        ))}
+      </View>
+    </Menu>
+  );
+}
 
 /** The header's last button. Its menu opens in the top right corner. */
 export function OverflowMenu({
@@ -19,11 +63,7 @@ export function OverflowMenu({
   actions: IconAction[];
   isDisabled?: boolean;
 }): ReactNode {
-  const styles = useStyles();
-  const { width } = useSafeAreaFrame();
-  const top = useSafeAreaInsets().top + SIZE.control;
   const [isOpen, setIsOpen] = useState(false);
-
   const handleSelect = useGuardedHandler((action: IconAction) => {
     setIsOpen(false);
     return action.onPress();
@@ -38,28 +78,7 @@ export function OverflowMenu({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Menu
-          visible
-          anchor={{ x: width, y: top }}
-          onDismiss={() => setIsOpen(false)}
-          elevation={0}
-          style={[styles.menu, { top }]}
-          contentStyle={styles.content}
-        >
-          <View role="menu">
-            {actions.map((action) => (
-              <Menu.Item
-                key={action.label}
-                title={action.label}
-                accessibilityLabel={action.label}
-                leadingIcon={() => <Icon name={action.icon} />}
-                onPress={() => handleSelect(action)}
-                style={styles.item}
-                titleStyle={getTextStyle('body', 'medium')}
-              />
-            ))}
-          </View>
-        </Menu>
+        <OpenMenu actions={actions} onSelect={handleSelect} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );
@@ -73,5 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.overlay,
   },
-  item: { height: SIZE.control },
+  item: { padding: SPACING.lg },
 }));

@@ -5,9 +5,15 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/ThemeContext';
+
+import { useIsNarrow } from './useIsNarrow';
 import { SIZE, SPACING } from '@/theme/metrics';
 
-export const FOOTER_HEIGHT = SIZE.control + 2 * SPACING.md;
+/** The height that a footer can reach. In a narrow window its buttons may take two rows. */
+export function useFooterClearance(): number {
+  const rowCount = useIsNarrow() ? 2 : 1;
+  return rowCount * (SIZE.control + SPACING.md) + SPACING.md;
+}
 
 /** The home indicator's inset, or 0 where the tab bar already covers it. */
 export function useBottomInset(): number {

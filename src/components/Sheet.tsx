@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { useHardwareBack } from './useHardwareBack';
+import { useOverlay } from './useOverlay';
 
 // Reanimated skips the animation under Reduce Motion.
 const ENTERING_ANIMATION = FadeIn.duration(120);
@@ -31,8 +31,7 @@ interface FrameProps {
 export function SheetFrame({ title, onDismiss, isTall, children }: FrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useHardwareBack(onDismiss);
-  useEffect(() => Keyboard.dismiss(), []);
+  useOverlay(onDismiss);
 
   return (
     <Portal>
@@ -40,6 +39,7 @@ export function SheetFrame({ title, onDismiss, isTall, children }: FrameProps): 
         entering={ENTERING_ANIMATION}
         role="dialog"
         aria-modal
+        onAccessibilityEscape={onDismiss}
         aria-label={title}
         style={styles.backdrop}
       >

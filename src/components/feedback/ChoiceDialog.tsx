@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -18,9 +19,12 @@ interface Props {
 
 export function ChoiceDialog({ request, onChoose }: Props): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // On iOS, Paper would resolve a percentage against the dialog's own content.
+  const maxHeight = useSafeAreaFrame().height - top - bottom - 2 * SPACING.xl;
   const { title, message, warnings = [], cause, confirmLabel, alternativeLabel } = request;
   return (
-    <Dialog visible onDismiss={() => onChoose('cancel')} style={styles.dialog}>
+    <Dialog visible onDismiss={() => onChoose('cancel')} style={[styles.dialog, { maxHeight }]}>
       <Column role="dialog" aria-label={title} style={styles.body}>
         <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
           <Text variant="title" role="heading">
@@ -66,8 +70,8 @@ export function ChoiceDialog({ request, onChoose }: Props): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   dialog: {
-    maxHeight: '88%',
     marginHorizontal: SPACING.lg,
+    marginVertical: 0,
     borderRadius: RADIUS.card,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,

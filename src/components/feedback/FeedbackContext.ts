@@ -23,6 +23,8 @@ export interface Feedback {
   showDialog: (request: DialogRequest) => Promise<DialogChoice>;
   requestConfirmation: (request: DialogRequest) => Promise<boolean>;
   showError: (error: unknown) => void;
+  /** Hides the screens from screen readers until the returned function is called. */
+  registerOverlay: () => () => void;
 }
 
 export const [FeedbackContext, useFeedback] = createRequiredContext<Feedback>('FeedbackContext');

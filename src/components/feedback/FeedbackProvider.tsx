@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { UserError } from '@/domain/errors';
@@ -38,6 +38,7 @@ function describeError(error: unknown): DialogRequest {
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const [dialogQueue, setDialogQueue] = useState<OpenDialog[]>([]);
   const [snackbar, setSnackbar] = useState<OpenSnackbar | null>(null);
+  const [overlayCount, setOverlayCount] = useState(0);
   const [dialog] = dialogQueue;
 
   const feedback = useMemo((): Feedback => {
@@ -49,8 +50,14 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
       showDialog,
       requestConfirmation: async (request) => (await showDialog(request)) === 'confirm',
       showError: (error) => void showDialog(describeError(error)),
-      showSnackbar: (message, onUndo) =>
-        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, onUndo })),
+      showSnackbar: (message, onUndo) => {
+        AccessibilityInfo.announceForAccessibility(message);
+        setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, onUndo }));
+      },
+      registerOverlay: () => {
+        setOverlayCount((count) => count + 1);
+        return () => setOverlayCount((count) => count - 1);
+      },
     };
   }, []);
 
@@ -62,7 +69,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
   return (
     <FeedbackContext value={feedback}>
       {/* Sheets and menus render in this host, so that their controls can read the context. */}
-      <Portal.Host>{children}</Portal.Host>
+      <Portal.Host>
+        <View
+          collapsable={false}
+          aria-hidden={overlayCount > 0 || dialog !== undefined}
+          style={{ flex: 1 }}
+        >
+          {children}
+        </View>
+      </Portal.Host>
       {snackbar && (
         <UndoSnackbar
           key={snackbar.key}

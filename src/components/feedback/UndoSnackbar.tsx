@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
@@ -8,7 +7,8 @@ import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import type { PressHandler } from './FeedbackContext';
 import { Row } from '../Layout';
 import { Link } from '../Link';
-import { FOOTER_HEIGHT } from '../ScreenFooter';
+import { useKeyboardHeight } from '../useKeyboardHeight';
+import { useFooterClearance } from '../ScreenFooter';
 import { Text } from '../Text';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function UndoSnackbar({ message, onUndo, onDismiss }: Props): ReactNode {
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = useFooterClearance() + useKeyboardHeight();
 
   async function handleUndo(): Promise<void> {
     onDismiss();
@@ -33,7 +33,7 @@ export function UndoSnackbar({ message, onUndo, onDismiss }: Props): ReactNode {
       elevation={0}
       // A message with no action must not block the controls under it.
       pointerEvents={onUndo ? 'auto' : 'none'}
-      wrapperStyle={{ bottom: FOOTER_HEIGHT + keyboardHeight }}
+      wrapperStyle={{ bottom }}
       style={styles.snackbar}
       contentStyle={styles.content}
     >

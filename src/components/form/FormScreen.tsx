@@ -6,7 +6,7 @@ import { SIZE, SPACING } from '@/theme/metrics';
 
 import { InvalidFieldsContext } from './InvalidFieldsContext';
 import { Screen, type ScreenProps, useContentStyle } from '../Screen';
-import { FOOTER_HEIGHT } from '../ScreenFooter';
+import { useFooterClearance } from '../ScreenFooter';
 
 function measureTop(field: View, container: View): Promise<number> {
   return new Promise((resolve) => field.measureLayout(container, (_left, top) => resolve(top)));
@@ -23,6 +23,7 @@ export function FormScreen({
   ...props
 }: Props): ReactNode {
   const contentStyle = useContentStyle();
+  const footerClearance = useFooterClearance();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
@@ -43,7 +44,7 @@ export function FormScreen({
     <Screen {...props}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={FOOTER_HEIGHT + SIZE.control}
+        bottomOffset={footerClearance + SIZE.control}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       >

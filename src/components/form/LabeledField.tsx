@@ -1,5 +1,5 @@
 import { Children, type ReactNode, use, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
@@ -35,6 +35,7 @@ export function LabeledField({
   useEffect(() => {
     const view = viewRef.current;
     if (!error || !view) return;
+    AccessibilityInfo.announceForAccessibility(error);
     invalidFields?.add(view);
     return () => void invalidFields?.delete(view);
   }, [error, invalidFields]);

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -43,7 +44,7 @@ export function HerdBrowser({
   const browsingControls = useBrowsingControls(selection, data.herd, search, isCollapsible);
   const selectionControls = useSelectionControls(selection, data.herd, search);
 
-  useHardwareBack(selection.stopSelecting, selection.isActive);
+  useHardwareBack(selection.stopSelecting, useIsFocused() && selection.isActive);
   useEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: selection.isActive ? 'none' : 'flex' } });
   }, [navigation, selection.isActive]);
@@ -72,13 +73,14 @@ export function HerdBrowser({
 
   return (
     <BottomTabBarHeightContext value={selection.isActive ? 0 : tabBarHeight}>
-      <Screen {...(selectionControls ?? browsingControls)}>
+      <Screen {...(selectionControls ?? browsingControls)} avoidsKeyboard>
         <Column gap="sm" style={styles.controls}>
           <HerdSearchField
             ref={searchRef}
             value={queryText}
             onChangeText={setQueryText}
             onSubmit={handleSubmit}
+            submitBehavior={selection.isActive ? 'submit' : 'blurAndSubmit'}
           />
           <ChipScroller>
             {search.filterCounts.map((chip) => (

@@ -1,12 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { useSaveSettingsMutation, useSettings } from '@/hooks/settings';
 
-interface Props {
+interface Props extends Pick<TextInputProps, 'submitBehavior'> {
   value: string;
   onChangeText: (text: string) => void;
   /** Receives the field's own text: a stick reader can send Enter before the last render. */

@@ -63,7 +63,7 @@ export function ReferenceScreen({ navigation }: StackScreenProps<'ReferenceHome'
   const unreadCount = useUnreadNotes().length;
 
   return (
-    <ScrollScreen title="Reference" subtitle={subtitle} leading={null}>
+    <ScrollScreen title="Reference" subtitle={subtitle} leading={null} avoidsKeyboard>
       <SearchField
         label="Search the reference"
         placeholder="Disease, sign or drug"
