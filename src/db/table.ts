@@ -16,6 +16,7 @@ type SqlRow = Record<string, SqlValue>;
 export interface Table<Item> {
   name: string;
   schema: z.ZodType<Item> & { shape: object };
+  /** Stored as 0 or 1. */
   booleanFields?: string[];
   jsonFields?: string[];
   /** What a plain insert does with a duplicate key. By default it fails. */
@@ -30,13 +31,24 @@ export function listColumns<Item>({ name, schema }: Table<Item>): string {
     .join(', ');
 }
 
-function encodeRow<Item>(table: Table<Item>, item: Item): SqlRow {
-  const fields = item as Record<string, unknown>;
-  const row: SqlRow = table.getKeyColumns?.(item) ?? {};
-  for (const field in table.schema.shape) row[field] = fields[field] as SqlValue;
-  for (const field of table.booleanFields ?? []) row[field] = Number(fields[field]);
-  for (const field of table.jsonFields ?? []) row[field] = JSON.stringify(fields[field]);
-  return row;
+function getWrittenColumns<Item>(table: Table<Item>, item: Item): string[] {
+  return Object.keys({ ...table.schema.shape, ...table.getKeyColumns?.(item) });
+}
+
+function encodeValue(value: unknown): SqlValue {
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
+}
+
+/** The values of getWrittenColumns for each of items, in one list. */
+function encodeRows<Item>(table: Table<Item>, items: readonly Item[]): SqlValue[] {
+  const fields = Object.keys(table.schema.shape) as (keyof Item)[];
+  const values: SqlValue[] = [];
+  for (const item of items) {
+    for (const field of fields) values.push(encodeValue(item[field]));
+    if (table.getKeyColumns) values.push(...Object.values(table.getKeyColumns(item)));
+  }
+  return values;
 }
 
 /** Runs sql, which selects listColumns(table) and the columns of Extra. */
@@ -90,14 +102,14 @@ export async function insertRecords<Item>(
   items: readonly Item[],
   conflictClause = table.conflictClause ?? '',
 ): Promise<void> {
+  if (!items[0]) return;
+  const columns = getWrittenColumns(table, items[0]);
+  const placeholders = `(${columns.map(() => '?').join()})`;
   for (const batch of splitIntoBatches(items, INSERT_BATCH_SIZE)) {
-    const rows = batch.map((item) => encodeRow(table, item));
-    const columns = Object.keys(rows[0] ?? {});
-    const placeholders = `(${columns.map(() => '?').join(', ')})`;
     await executor.run(
-      `INSERT INTO ${table.name} (${columns.join(', ')})
-       VALUES ${rows.map(() => placeholders).join(', ')} ${conflictClause}`,
-      rows.flatMap((row) => Object.values(row)),
+      `INSERT INTO ${table.name} (${columns.join()})
+       VALUES ${batch.map(() => placeholders).join()} ${conflictClause}`,
+      encodeRows(table, batch),
     );
   }
 }
@@ -109,7 +121,7 @@ export async function saveRecords<Item extends { id: string }>(
   items: readonly Item[],
 ): Promise<void> {
   if (!items[0]) return;
-  const columns = Object.keys(encodeRow(table, items[0])).filter((column) => column !== 'id');
+  const columns = getWrittenColumns(table, items[0]).filter((column) => column !== 'id');
   const assignments = columns.map((column) => `${column} = excluded.${column}`).join(', ');
   await insertRecords(executor, table, items, `ON CONFLICT (id) DO UPDATE SET ${assignments}`);
 }

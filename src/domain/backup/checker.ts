@@ -20,23 +20,21 @@ interface BackupChecker {
   getSummary: () => BackupSummary;
 }
 
-const PARENT_TYPES = ['animal', 'case', 'course'] as const;
+const PARENT_FIELDS = Object.entries({ animal: 'animalId', case: 'caseId', course: 'courseId' });
 
-function getUniqueKeys(line: BackupLine): string[] {
-  const keys = 'id' in line.data ? [`${line.type} ${line.data.id}`] : [];
-  if (line.type === 'animal') {
-    keys.push(`tag ${getIdentityKey(line.data.tag)}`);
-    if (line.data.eid !== null) keys.push(`EID ${line.data.eid}`);
-  }
-  if (line.type === 'drillAttempt' && line.data.mode === 'ranked')
-    keys.push(`the ranked drill of ${line.data.date}`);
+/** The values of line that must be unique, each with the name of its kind. */
+function getUniqueKeys({ type, data }: BackupLine): [kind: string, key: string][] {
+  const keys: [string, string][] = 'id' in data ? [[type, data.id]] : [];
+  if (type === 'animal') keys.push(['tag', getIdentityKey(data.tag)]);
+  if (type === 'animal' && data.eid !== null) keys.push(['EID', data.eid]);
+  if (type === 'drillAttempt' && data.mode === 'ranked') keys.push(['ranked drill', data.date]);
   return keys;
 }
 
 /** Checks what no single line can show: order, uniqueness, references and the closing counts. */
 export function createBackupChecker(): BackupChecker {
   const counts = createEmptyCounts();
-  const usedKeys = new Set<string>();
+  const keysByKind: Record<string, Set<string>> = {};
   let typeIndex = 0;
   let createdAt: number | undefined;
   let expectedCounts: BackupCounts | undefined;
@@ -47,15 +45,16 @@ export function createBackupChecker(): BackupChecker {
     typeIndex = LINE_TYPES.indexOf(line.type);
 
     const fields: Record<string, unknown> = line.data;
-    for (const parentType of PARENT_TYPES) {
-      const parentId = fields[`${parentType}Id`];
-      if (typeof parentId === 'string' && !usedKeys.has(`${parentType} ${parentId}`)) {
+    for (const [parentType, field] of PARENT_FIELDS) {
+      const parentId = fields[field];
+      if (typeof parentId === 'string' && !keysByKind[parentType]?.has(parentId)) {
         throw createDamageError(lineNumber, `the ${line.type}’s ${parentType} is missing`);
       }
     }
-    for (const key of getUniqueKeys(line)) {
-      if (usedKeys.has(key)) throw createDamageError(lineNumber, `${key} appears twice`);
-      usedKeys.add(key);
+    for (const [kind, key] of getUniqueKeys(line)) {
+      const keys = (keysByKind[kind] ??= new Set());
+      if (keys.has(key)) throw createDamageError(lineNumber, `${kind} ${key} appears twice`);
+      keys.add(key);
     }
 
     if (line.type === 'header') createdAt = line.data.createdAt;
