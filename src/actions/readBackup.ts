@@ -11,13 +11,13 @@ import type { PickedFile } from '@/services/files';
 
 import type { ActionContext } from './context';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 512 * 1024;
 const MAX_LINE_BYTES = 16 * 1024 * 1024;
 const LINE_FEED = 0x0a;
 
 /** Reads from offset to the end of a line, which is also the end of a UTF-8 sequence. */
 async function readWholeLines(file: PickedFile, offset: number): Promise<Uint8Array> {
-  for (let length = CHUNK_BYTES; length <= MAX_LINE_BYTES; length *= 4) {
+  for (let length = CHUNK_BYTES; length <= MAX_LINE_BYTES; length *= 2) {
     const bytes = await file.readBytes(offset, length);
     if (offset + length >= file.sizeBytes) return bytes;
     const lineEnd = bytes.lastIndexOf(LINE_FEED);

@@ -39,6 +39,7 @@ export function ListScreen<Item>({
   return (
     <Screen {...props}>
       <SectionList
+        windowSize={5}
         sections={filledSections.map((section) => ({ ...section, key: section.title }))}
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}

@@ -36,7 +36,7 @@ export { useHerdWithdrawals };
 /** Provides one instant, and the herd's withdrawals at that instant, to every screen. */
 export function WithdrawalsProvider({ children }: { children: ReactNode }): ReactNode {
   const context = useActionContext();
-  const { clock, lifecycle } = context;
+  const { clock, lifecycle, locale } = context;
   const queryClient = useQueryClient();
   const data = usePreloadedData(defineTreatedAnimalsQuery(context));
   const [tick, setTick] = useState({ data, at: data.loadedAt });
@@ -56,8 +56,12 @@ export function WithdrawalsProvider({ children }: { children: ReactNode }): Reac
   useEffect(() => lifecycle.subscribeToForeground(() => readClock()), [lifecycle]);
 
   const withdrawals = useMemo(() => getHerdWithdrawals(data.treatedAnimals, now), [data, now]);
+  const timeFormat = useMemo(
+    () => ({ now, uses24HourClock: locale.uses24HourClock() }),
+    [locale, now],
+  );
   return (
-    <NowContext value={now}>
+    <NowContext value={timeFormat}>
       <WithdrawalsContext value={withdrawals}>{children}</WithdrawalsContext>
     </NowContext>
   );

@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import type { ActionContext } from '@/actions/context';
 import { importAnimals } from '@/actions/importAnimals';
 import { pickHerdFile } from '@/actions/pickHerdFile';
 import { listRecentAnimalIds } from '@/db/animals';
@@ -7,7 +8,7 @@ import { countOpenCases } from '@/db/cases';
 import { type HerdSnapshot, loadHerdSnapshot } from '@/db/herd';
 
 import { useActionContext } from './AppContext';
-import { type Mutation, RECORDS_KEY, useAction } from './records';
+import { type Mutation, OVERVIEW_KEY, RECORDS_KEY, useAction } from './records';
 
 export type { HerdFile } from '@/actions/pickHerdFile';
 
@@ -16,10 +17,9 @@ export interface HerdData extends HerdSnapshot {
   recentAnimalIds: string[];
 }
 
-export function useHerdQuery(): UseQueryResult<HerdData> {
-  const { database } = useActionContext();
-  return useQuery({
-    queryKey: [...RECORDS_KEY, 'herd'],
+function defineHerdQuery({ database }: ActionContext): UseQueryOptions<HerdData> {
+  return {
+    queryKey: [...RECORDS_KEY, OVERVIEW_KEY, 'herd'],
     queryFn: ({ client, queryKey }) =>
       database.runTransaction(async (transaction) => ({
         ...(await loadHerdSnapshot(transaction, client.getQueryData<HerdData>(queryKey))),
@@ -29,7 +29,16 @@ export function useHerdQuery(): UseQueryResult<HerdData> {
     // The previous snapshot is kept so that a reload reads only the changed animals.
     gcTime: Infinity,
     structuralSharing: false,
-  });
+  };
+}
+
+export function useHerdQuery(): UseQueryResult<HerdData> {
+  return useQuery(defineHerdQuery(useActionContext()));
+}
+
+/** Keeps the herd loaded and current, so that the list and the animal picker open at once. */
+export function useHerdPreload(): void {
+  useQuery({ ...defineHerdQuery(useActionContext()), notifyOnChangeProps: [] });
 }
 
 export function usePickHerdFileMutation(): Mutation<typeof pickHerdFile> {

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  type Query,
   type QueryKey,
   useMutation,
   useQuery,
@@ -17,6 +18,9 @@ import { useActionContext } from './AppContext';
 
 /** The prefix of every query on clinical records. They refer to each other, so they reload together. */
 export const RECORDS_KEY = ['records'];
+
+/** In the key of a record query that spans the herd, such as the task list. */
+export const OVERVIEW_KEY = 'overview';
 
 /** An action with its context applied. */
 export type Mutation<Action> = Action extends (
@@ -40,20 +44,21 @@ export function useRecordQuery<Data>(
   });
 }
 
-/** A record query that also reloads at local midnight. */
+/** An overview query that also reloads at local midnight. */
 export function useDailyRecordQuery<Data>(
   name: string,
   loadData: (executor: SqlExecutor, today: CalendarDate) => Promise<Data>,
 ): UseQueryResult<Data> {
   const today = useToday();
-  return useRecordQuery([name, today], (executor) => loadData(executor, today), {
+  return useRecordQuery([OVERVIEW_KEY, name, today], (executor) => loadData(executor, today), {
     placeholderData: keepPreviousData,
   });
 }
 
 /**
  * Binds action to the app. The result resolves once the queries under changedKeys have reloaded,
- * so the next screen never shows the state from before the write.
+ * so the next screen never shows a record or withdrawal from before the write. The overviews reload
+ * right after, so that a save does not wait for them.
  */
 export function useAction<Args extends unknown[], Result>(
   action: (context: ActionContext, ...args: Args) => Promise<Result>,
@@ -61,10 +66,21 @@ export function useAction<Args extends unknown[], Result>(
 ): (...args: Args) => Promise<Result> {
   const context = useActionContext();
   const queryClient = useQueryClient();
+
+  async function reloadQueries(isOverview: boolean): Promise<void> {
+    const predicate = ({ queryKey }: Query): boolean =>
+      queryKey.includes(OVERVIEW_KEY) === isOverview;
+    await Promise.all(
+      changedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, predicate })),
+    );
+  }
+
   const { mutateAsync } = useMutation({
     mutationFn: (args: Args) => action(context, ...args),
-    onSuccess: () =>
-      Promise.all(changedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: async () => {
+      await reloadQueries(false);
+      void reloadQueries(true);
+    },
   });
   return (...args) => mutateAsync(args);
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useHerdPreload } from '@/hooks/herd';
 import { useAnimalDraftRecovery } from '@/screens/animal/useAnimalDraftRecovery';
 import { HerdScreen } from '@/screens/herd/HerdScreen';
 import { ReferenceScreen } from '@/screens/reference/ReferenceScreen';
@@ -35,6 +36,7 @@ function MoreStack(): ReactNode {
 
 export function TabNavigator(): ReactNode {
   useAnimalDraftRecovery();
+  useHerdPreload();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
