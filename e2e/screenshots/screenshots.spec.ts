@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { test } from '../support/fixtures';
-import * as tours from '../tours';
+import { TOURS } from '../tours';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const VIEWPORTS = [
@@ -11,7 +11,7 @@ const VIEWPORTS = [
 const ANIMATION_MS = 300;
 const LAYOUT_MS = 120;
 
-for (const [tourName, runTour] of Object.entries(tours)) {
+for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(tourName, async ({ app, page }) => {
     await runTour(app, async (stateName, text) => {
       await app.getText(text).waitFor();

@@ -12,8 +12,9 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  clock: async ({}, provide) => {
+  clock: async ({ context }, provide) => {
     const offsetMs = NOW - Date.now();
+    await context.addInitScript(`localStorage['dev.clockOffsetMs'] ??= '${offsetMs}'`);
     await provide({ getNow: () => Date.now() + offsetMs });
   },
   apiBaseUrl: async ({ clock }, provide) => {
@@ -22,13 +23,12 @@ export const test = baseTest.extend<Fixtures>({
     api.server.closeAllConnections();
     await api.close();
   },
-  app: async ({ page, clock, apiBaseUrl }, provide) => {
+  app: async ({ page, apiBaseUrl }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     const app = new AppPage(page);
     await app.open(String(process.env.PREVIEW_URL), {
       'dev.apiBaseUrl': apiBaseUrl,
-      'dev.clockOffsetMs': String(clock.getNow() - Date.now()),
     });
     await provide(app);
     expect(pageErrors).toEqual([]);

@@ -52,7 +52,7 @@ export const tourReference: Tour = async (app, visitState) => {
   await app.press(/^Amprolium/);
   await visitState('drug', 'US label withdrawal');
   await app.press('Back', 'Back', /^Protocol notes/);
-  await visitState('protocol-notes', /^Protocol note · /);
+  await visitState('protocol-notes', /Demo note: /);
   await app.press('Back', /^Body condition guide/);
   for (const score of ['1', '3', '5']) {
     await app.choose(score);

@@ -50,11 +50,12 @@ export const tourFaults: Tour = async (app, visitState) => {
   await app.press('Save');
   await visitState('save-failed', 'That didn’t work');
   await app.press('OK', 'Back', 'Discard');
-  await app.openTab('Herd');
+  await app.openTab('Tasks');
+  await app.press('Completed tasks');
   await visitState('read-failed', 'Couldn’t read your records');
   await app.runCommand('setStorageFault', 'slow');
   await app.press('Retry');
-  await visitState('loading', 'Herd');
+  await visitState('loading', /^Completed/);
   await app.runCommand('setStorageFault', 'error');
   await app.runCommand('restartApp');
   await visitState('start-failed', 'Penside hit a problem');

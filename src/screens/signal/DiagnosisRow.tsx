@@ -37,6 +37,7 @@ export function DiagnosisRow({
   const trend = getTrend(weeklyCounts);
   const { label, icon, tone, lineColor } = TREND_STYLES[trend];
   const color = TONES[tone].content;
+  const currentCount = formatInteger(getCurrentCount(weeklyCounts));
   return (
     <ListRow
       title={diagnosis}
@@ -44,8 +45,14 @@ export function DiagnosisRow({
       trailing={
         <Row>
           <Sparkline counts={weeklyCounts} color={lineColor} />
-          <Text variant="metric" align="right" style={{ minWidth: SIZE.chip }}>
-            {formatInteger(getCurrentCount(weeklyCounts))}
+          <Text
+            variant="metric"
+            align="right"
+
+            aria-label={`${currentCount} this week`}
+            style={{ minWidth: SIZE.chip }}
+          >
+            {currentCount}
           </Text>
         </Row>
       }
