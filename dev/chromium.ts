@@ -5,7 +5,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
+  const environment: Record<string, string | undefined> = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = environment;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : PATH.split(path.delimiter).flatMap((directory) =>

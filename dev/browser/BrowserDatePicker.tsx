@@ -2,11 +2,11 @@ import { DateTime } from 'luxon';
 import { type ReactNode, useRef } from 'react';
 
 import { Button } from '@/components/Button';
-import { InputBox } from '@/components/form/InputBox';
 import { Sheet } from '@/components/Sheet';
+import { InputBox } from '@/components/form/InputBox';
 import type { DatePickerProps } from '@/services/datePicker';
-import { SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+import { SIZE } from '@/theme/metrics';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography';
 
 export function BrowserDatePicker({

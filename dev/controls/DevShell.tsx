@@ -5,8 +5,8 @@ import { App } from '@/App';
 import { LIGHT_COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
-import { createDevCommands } from './commands';
 import { ControlPanel } from './ControlPanel';
+import { createDevCommands } from './commands';
 import type { DevEnvironment } from '../environment';
 
 const PHONE_SIZE = { width: 390, height: 844 };

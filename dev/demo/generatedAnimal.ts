@@ -5,13 +5,13 @@ import type { Services } from '@/services/services';
 import type { Random } from './random';
 import { buildAnimal } from '../../test/support/builders';
 
-export const NAMES =
+const NAMES =
   'Bella Birch Blossom Buttercup Cinnamon Daisy Dot Ember Fern Ginger Hazel Holly Honey Iris Ivy Luna Mabel Meadow Misty Nell Olive Pearl Penny Poppy Rosie Ruby Sage Tilly Violet Willow'.split(
     ' ',
   );
 
 const HOLSTEIN = { breed: 'Holstein', meanWeightKg: 660 };
-export const BREEDS = [
+const BREEDS = [
   HOLSTEIN,
   HOLSTEIN,
   HOLSTEIN,

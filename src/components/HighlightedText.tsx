@@ -4,8 +4,8 @@ import { Text as NativeText } from 'react-native';
 import { joinSegments, markMatches } from '@/domain/herd/highlight';
 import type { HerdQuery } from '@/domain/herd/query';
 import { createThemedStyles } from '@/theme/ThemeContext';
-import { getLineHeight } from '@/theme/typography';
 import { RADIUS } from '@/theme/metrics';
+import { getLineHeight } from '@/theme/typography';
 
 import { MetaText, Text } from './Text';
 

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 
-import { useGuardedHandler } from './feedback/useGuardedHandler';
 import { Icon } from './Icon';
 import { type IconAction, IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useGuardedHandler } from './feedback/useGuardedHandler';
 import { useOverlay } from './useOverlay';
 
 interface MenuProps {

@@ -5,9 +5,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { SIZE, SPACING } from '@/theme/metrics';
 
 import { useIsNarrow } from './useIsNarrow';
-import { SIZE, SPACING } from '@/theme/metrics';
 
 /** The height that a footer can reach. In a narrow window its buttons may take two rows. */
 export function useFooterClearance(): number {

@@ -12,7 +12,7 @@ import { SIZE } from '@/theme/metrics';
 import type { PressHandler } from './feedback/FeedbackContext';
 import { useGuardedHandler } from './feedback/useGuardedHandler';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: PressHandler;
   style?: StyleProp<ViewStyle>;
 }

@@ -12,7 +12,7 @@ import type { TreatedAnimal, WithdrawalTreatment } from '@/domain/withdrawal';
 import type { SqlValue } from '@/services/sqlite';
 
 import { IN_JSON_ARRAY, type SqlExecutor } from './database';
-import { listColumns, queryRecords, selectRecords, type Table } from './table';
+import { listColumns, queryRecords, type Table } from './table';
 
 export const COURSES: Table<Course> = { name: 'courses', schema: courseSchema };
 

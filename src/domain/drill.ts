@@ -17,7 +17,7 @@ export const QUESTION_DURATION_MS = QUESTION_SECONDS * SECOND_MS;
 
 /** `offline` plays the bundled deck, and does not use up the day's ranked attempt. */
 const DRILL_MODES = ['ranked', 'practice', 'offline'] as const;
-export type DrillMode = (typeof DRILL_MODES)[number];
+type DrillMode = (typeof DRILL_MODES)[number];
 export const DRILL_MODE_LABELS: Record<DrillMode, string> = {
   ranked: 'Ranked',
   practice: 'Practice',

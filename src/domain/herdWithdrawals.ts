@@ -51,7 +51,7 @@ export function filterByProduct(
   return entries.filter(({ withdrawal }) => isHoldRestricting(withdrawal[product]));
 }
 
-export interface PenWithdrawals {
+interface PenWithdrawals {
   pen: string;
   entries: AnimalWithdrawal[];
 }

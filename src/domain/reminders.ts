@@ -16,7 +16,7 @@ import {
 import { formatHold, formatLongerHold } from './withdrawalText';
 
 // iOS retains at most 64 pending requests and drops the rest silently.
-export const MAX_PENDING_REMINDERS = 60;
+const MAX_PENDING_REMINDERS = 60;
 const MAX_LISTED_TAGS = 3;
 const MAX_BODY_LINES = 6;
 

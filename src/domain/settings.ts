@@ -21,7 +21,7 @@ export const preferencesSchema = z.object({
   readNoteIds: z.array(z.string()),
   checkedPreventionKeys: z.array(z.string()),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 export const settingsSchema = preferencesSchema.extend({
   isContributing: z.boolean(),

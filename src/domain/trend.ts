@@ -1,6 +1,6 @@
 import { sumNumbers } from './decimal';
 
-export type Trend = 'rising' | 'steady' | 'falling';
+type Trend = 'rising' | 'steady' | 'falling';
 
 const TREND_BASELINE_WEEKS = 3;
 const ALERT_BASELINE_WEEKS = 7;

@@ -16,7 +16,7 @@ export type DisplayUnit = WeightUnit | TemperatureUnit | 'per min' | 'per 2 min'
 const KG_PER_LB = 0.45359237;
 
 /** Converts a stored value (kg or °C) to unit. */
-export function convertToDisplay(storedValue: number, unit: DisplayUnit): number {
+function convertToDisplay(storedValue: number, unit: DisplayUnit): number {
   if (unit === 'lb') return storedValue / KG_PER_LB;
   if (unit === '°F') return storedValue * 1.8 + 32;
   return storedValue;

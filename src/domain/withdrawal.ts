@@ -93,7 +93,7 @@ export function getTreatmentHold(
   return now < clearAt ? { kind: 'timed', clearAt, treatment } : { kind: 'cleared', clearAt };
 }
 
-export function isHoldActive({ kind }: Hold): boolean {
+function isHoldActive({ kind }: Hold): boolean {
   return kind === 'timed' || kind === 'dosesRemaining' || kind === 'awaitingCalving';
 }
 

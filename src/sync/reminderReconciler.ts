@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 /** Anything but `current` means that a planned reminder will not be delivered. */
 export type ReminderStatus = 'current' | 'undetermined' | 'denied' | 'failed';
 
-export type ReminderReconciler = (
+type ReminderReconciler = (
   treatedAnimals: readonly TreatedAnimal[],
   leadTimeHours: number,
 ) => Promise<ReminderStatus>;

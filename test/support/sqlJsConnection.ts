@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { SqliteConnection, SqlValue } from '@/services/sqlite';
 
-export interface SqlJsConnection extends SqliteConnection {
+interface SqlJsConnection extends SqliteConnection {
   /** For assertions. It reads past the app's mutex. */
   selectRows: <Row = Record<string, SqlValue>>(sql: string, params?: SqlValue[]) => Row[];
   /** Also closes and reopens the database, which resets its pragmas. */

@@ -7,9 +7,9 @@ import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
 import type { PressHandler } from './FeedbackContext';
 import { Row } from '../Layout';
 import { Link } from '../Link';
-import { useKeyboardHeight } from '../useKeyboardHeight';
 import { useFooterClearance } from '../ScreenFooter';
 import { Text } from '../Text';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 
 interface Props {
   message: string;

@@ -5,7 +5,7 @@ import { formatDrugName, getLabelPeriods, PERIOD_NAMES, type PeriodName } from '
 import { parseDecimal } from '../decimal';
 
 /** Something that the user must confirm before saving. None of them refuses the dose. */
-export interface Confirmation {
+interface Confirmation {
   title: string;
   warnings: string[];
 }

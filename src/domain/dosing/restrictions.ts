@@ -2,7 +2,7 @@ import type { Drug, Restriction } from '@penside/contract';
 
 import type { AnimalClass } from './animalClasses';
 
-export interface RestrictionRule {
+interface RestrictionRule {
   text: string;
   /** The label excludes animals of this class. */
   excludes?: AnimalClass;

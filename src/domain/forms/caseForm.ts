@@ -6,7 +6,7 @@ import { type Case, OUTCOMES } from '../case';
 import { collapseWhitespace } from '../text';
 import type { CalendarDate } from '../time';
 
-export interface CaseFormValues {
+interface CaseFormValues {
   presentedOn: CalendarDate;
   bodySystem: CaseSystem | null;
   signs: string[];

@@ -3,7 +3,7 @@ export interface Html {
   markup: string;
 }
 
-export type HtmlContent = Html | string | number | null | false | readonly HtmlContent[];
+type HtmlContent = Html | string | number | null | false | readonly HtmlContent[];
 
 function renderContent(content: HtmlContent | undefined): string {
   if (content === undefined || content === null || content === false) return '';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Column, Row } from '@/components/Layout';
 import { Link } from '@/components/Link';
+import { MetaText } from '@/components/Text';
 import { ChipsField, MultiChipsField } from '@/components/form/ChoiceFields';
 import { FieldRow } from '@/components/form/LabeledField';
 import { NumberField } from '@/components/form/TextField';
@@ -11,7 +12,6 @@ import { DOSE_UNIT_TEXT } from '@/domain/dose';
 import { needsWeight } from '@/domain/dosing/treatmentSchema';
 import { capitalizeText } from '@/domain/text';
 import { QUARTER_LABELS, QUARTERS } from '@/domain/treatment';
-import { MetaText } from '@/components/Text';
 import { formatWeight } from '@/domain/units';
 import { useServices } from '@/services/ServicesContext';
 

@@ -5,8 +5,8 @@ import {
   type ValidatedForm,
 } from '@/components/form/useValidatedForm';
 import { assessDraft, type Assessment } from '@/domain/dosing/assessment';
-import type { DosingContext } from '@/domain/dosing/context';
 import { getConfirmations } from '@/domain/dosing/confirmations';
+import type { DosingContext } from '@/domain/dosing/context';
 import { EMPTY_DRUG_FIELDS, type TreatmentDraft } from '@/domain/dosing/draft';
 import type { PeriodName } from '@/domain/dosing/label';
 import { createTreatmentSchema, type TreatmentInput } from '@/domain/dosing/treatmentSchema';
