@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/device/createDeviceServices';
 import type { Services } from '@/services/services';
+import type { SqliteConnection } from '@/services/sqlite';
 
 import { type AdjustableClock, createAdjustableClock } from './adjustableClock';
 import { BROWSER_STAND_INS } from './browser/standIns';
@@ -34,6 +35,7 @@ export function createDevEnvironment(): DevEnvironment {
   const browserNotifier = isBrowser ? createFakeNotifier(clock) : null;
   const apiHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
   let storageFault: StorageFault = 'none';
+  let connection: SqliteConnection | undefined;
 
   clock.moveBy(Number(storage?.getItem(CLOCK_OFFSET_KEY) ?? 0));
   if (browserNotifier) browserNotifier.permission = 'granted';
@@ -50,7 +52,10 @@ export function createDevEnvironment(): DevEnvironment {
       ...(browserNotifier && { ...BROWSER_STAND_INS, notifier: browserNotifier }),
       clock,
       openConnection: async () =>
-        interceptConnection(await deviceServices.openConnection(), applyStorageFault),
+        (connection ??= interceptConnection(
+          await deviceServices.openConnection(),
+          applyStorageFault,
+        )),
       apiBaseUrl:
         storage?.getItem('dev.apiBaseUrl') ??
         `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT}`,

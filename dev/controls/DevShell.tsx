@@ -10,7 +10,7 @@ import { createDevCommands } from './commands';
 import type { DevEnvironment } from '../environment';
 
 const PHONE_SIZE = { width: 390, height: 844 };
-// The stopped app's last statements finish in this time.
+// React unmounts the app in this time.
 const STOP_DELAY_MS = 150;
 
 /** In a wide window: the app at phone size beside the controls. Otherwise an edge tab opens them. */

@@ -10,15 +10,21 @@ export interface SqlExecutor {
 }
 
 export interface Database extends SqlExecutor {
+  /** Runs statements that take no parameters, outside any transaction. */
+  runScript: (sql: string) => Promise<void>;
   /** callback must use its transaction handle: a call on the database itself would deadlock. */
   runTransaction: <Result>(
     callback: (transaction: SqlExecutor) => Promise<Result>,
   ) => Promise<Result>;
 }
 
+// After Retry on the failure screen, a job of the previous start can still be using the connection.
+const connectionMutexes = new WeakMap<SqliteConnection, Mutex>();
+
 /** One mutex covers statements and transactions alike, so that none sees or joins another. */
 export function createDatabase(connection: SqliteConnection): Database {
-  const mutex = new Mutex();
+  const mutex = connectionMutexes.get(connection) ?? new Mutex();
+  connectionMutexes.set(connection, mutex);
   const executor: SqlExecutor = {
     getAll: (sql, params = []) => connection.getAllAsync(sql, params),
     run: async (sql, params = []) => (await connection.runAsync(sql, params)).changes,
@@ -27,6 +33,7 @@ export function createDatabase(connection: SqliteConnection): Database {
   return {
     getAll: (sql, params) => mutex.runExclusive(() => executor.getAll(sql, params)),
     run: (sql, params) => mutex.runExclusive(() => executor.run(sql, params)),
+    runScript: (sql) => mutex.runExclusive(() => connection.execAsync(sql)),
     runTransaction: (callback) =>
       mutex.runExclusive(async () => {
         try {

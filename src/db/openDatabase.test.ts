@@ -43,3 +43,16 @@ it('keeps a statement out of a concurrent transaction that rolls back', async ()
 
   expect(connection.selectRows('SELECT name FROM settings')).toEqual([{ name: 'second' }]);
 });
+
+it('waits for a transaction of the previous start before it opens the connection again', async () => {
+  const connection = await createSqlJsConnection();
+  const previousDatabase = await openDatabase(connection);
+  void previousDatabase.runTransaction(async (transaction) => {
+    await new Promise((resolve) => setTimeout(resolve));
+    await transaction.run("INSERT INTO settings VALUES ('first', '1')");
+  });
+
+  const database = await openDatabase(connection);
+
+  expect(await database.getAll('SELECT name FROM settings')).toEqual([{ name: 'first' }]);
+});

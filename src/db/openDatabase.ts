@@ -22,7 +22,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     );
   }
 
-  await connection.execAsync(`
+  await database.runScript(`
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
@@ -35,6 +35,6 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       connection.execAsync(`${sql} PRAGMA user_version = ${index + 1};`),
     );
   }
-  await connection.execAsync(ANIMAL_CHANGE_LOG_SQL);
+  await database.runScript(ANIMAL_CHANGE_LOG_SQL);
   return database;
 }
