@@ -34,7 +34,7 @@ test('an animal that is registered, examined and treated is still held after a r
   await page.goto(new URL('/', page.url()).href);
   await app.openAnimal('A-101');
   await expect(app.getText(/^DO NOT SHIP/)).toBeVisible();
-  await expect(app.getText(/Pen 3/)).toBeVisible();
+  await expect(app.getText('Pen 3')).toBeVisible();
   await app.press(/^Respiratory/);
   await expect(app.getText(/40\.5/)).toBeVisible();
   await expect(app.getText(/19\.8 mL/)).toBeVisible();

@@ -17,6 +17,7 @@ export const tourAnimals: Tour = async (app, visitState) => {
   await app.pickFile('Choose from library', path.join(__dirname, '../../assets/icon.png'));
   await app.getControl('Change photo').waitFor();
   await app.press('Save');
+  await app.scrollTo(/^DO NOT SHIP/);
   await visitState('animal-photo', 'Milk safe from');
   await app.runCommand('restartApp');
 

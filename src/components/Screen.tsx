@@ -51,13 +51,15 @@ export function useContentStyle(): ViewStyle {
   return { flexGrow: 1, padding: SPACING.lg, paddingBottom: SPACING.xl + useBottomInset() };
 }
 
-interface ScrollScreenProps extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
+interface ScrollScreenProps
+  extends ScreenProps, Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   scrollRef?: Ref<ScrollView>;
 }
 
 export function ScrollScreen({
   children,
   refreshControl,
+  onScroll,
   scrollRef,
   ...props
 }: ScrollScreenProps): ReactNode {
@@ -67,6 +69,8 @@ export function ScrollScreen({
       <ScrollView
         ref={scrollRef}
         refreshControl={refreshControl}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         tabIndex={0}

@@ -34,7 +34,7 @@ export function ScreenHeader({ title, subtitle, leading, actions }: ScreenHeader
           <Text role="heading" variant="title">
             {title}
           </Text>
-          {subtitle ? <MetaText>{subtitle}</MetaText> : null}
+          {subtitle ? <MetaText numberOfLines={2}>{subtitle}</MetaText> : null}
         </Column>
         {actions}
       </Row>

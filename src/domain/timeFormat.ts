@@ -42,7 +42,7 @@ export function formatLongDate(date: CalendarDate): string {
 
 /** "08:15" or "8:15 AM" */
 export function formatTime(instant: number, format: TimeFormat): string {
-  return getLocalDateTime(instant).toFormat(format.uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return getLocalDateTime(instant).toFormat(format.uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
 /** "Sun 10 Jan, 08:15" */

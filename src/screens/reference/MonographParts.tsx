@@ -2,6 +2,7 @@ import type { Monograph } from '@penside/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BulletList } from '@/components/BulletList';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckCircle } from '@/components/CheckCircle';
@@ -43,7 +44,7 @@ export function Differentials({ monograph }: Props): ReactNode {
             ),
         )}
       </Row>
-      {unlinkedNames.length > 0 && <Text>{unlinkedNames.join(' · ')}</Text>}
+      {unlinkedNames.length > 0 && <BulletList items={unlinkedNames} />}
     </>
   );
 }

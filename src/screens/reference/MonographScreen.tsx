@@ -21,6 +21,7 @@ export function MonographScreen({ route: { params } }: StackScreenProps<'Monogra
   const reference = useReference();
   const scrollRef = useRef<ScrollView>(null);
   const [sectionOffsets] = useState(() => new Map<string, number>());
+  const [currentTitle, setCurrentTitle] = useState('Signs');
   const monograph = findMonograph(reference, params.monographId);
   if (!monograph) return <MissingRecordScreen title="Monograph" />;
 
@@ -34,11 +35,19 @@ export function MonographScreen({ route: { params } }: StackScreenProps<'Monogra
     Prevention: <PreventionChecklist monograph={monograph} />,
   });
 
+  function handleScroll(scrollY: number): void {
+    const reachedSection = sections.findLast(
+      ([title]) => (sectionOffsets.get(title) ?? Infinity) <= scrollY + SPACING.xl,
+    );
+    setCurrentTitle(reachedSection?.[0] ?? 'Signs');
+  }
+
   return (
     <ScrollScreen
       title={monograph.title}
       subtitle={capitalizeText(monograph.bodySystem)}
       scrollRef={scrollRef}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       banner={
         <View style={styles.shortcuts}>
           <ChipScroller>
@@ -46,6 +55,7 @@ export function MonographScreen({ route: { params } }: StackScreenProps<'Monogra
               <Chip
                 key={title}
                 label={title}
+                isSelected={title === currentTitle}
                 onPress={() => scrollRef.current?.scrollTo({ y: sectionOffsets.get(title) })}
               />
             ))}
