@@ -36,7 +36,8 @@ export function renderDoNotShipPage(
     html`<h2>${pen}</h2>`,
     renderTable<AnimalWithdrawal>(
       {
-        Tag: ({ animal }) =>
+        // The header row repeats on each page, so that a page says what it is when it hangs alone.
+        [`Do not ship · ${pen}`]: ({ animal }) =>
           renderLines([
             html`<b>${animal.tag}</b>`,
             joinDetails([animal.name, isCulled(animal) && 'Culled']),

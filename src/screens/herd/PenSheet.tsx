@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { createTextOptions, OptionSheet } from '@/components/OptionSheet';
 import { MAX_NAME_LENGTH, resolvePen, UNASSIGNED_PEN } from '@/domain/animal';
+import { sortNaturally } from '@/domain/text';
 import { usePensQuery } from '@/hooks/animals';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** Pick a pen, recent ones first, or type a new one. */
+/** Pick a pen or type a new one. */
 export function PenSheet({ onSelect, ...props }: Props): ReactNode {
   const pens = usePensQuery().data;
   return (
@@ -18,7 +19,7 @@ export function PenSheet({ onSelect, ...props }: Props): ReactNode {
       <OptionSheet
         {...props}
         searchLabel="Search or type a new pen"
-        options={createTextOptions([...pens, UNASSIGNED_PEN])}
+        options={createTextOptions([...sortNaturally(pens, (pen) => pen), UNASSIGNED_PEN])}
         maxLength={MAX_NAME_LENGTH}
         onSelect={({ label }) => onSelect(resolvePen(label, pens))}
       />
