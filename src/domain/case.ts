@@ -6,7 +6,6 @@ import { capitalizeText } from './text';
 import { calendarDateSchema, instantSchema } from './time';
 
 export const OUTCOMES = ['recovered', 'chronic', 'culled', 'died'] as const;
-type Outcome = (typeof OUTCOMES)[number];
 
 /** A case is open while closedAt is null. Its recheck date is that of its open recheck task. */
 export const caseSchema = z

@@ -21,7 +21,6 @@ export const preferencesSchema = z.object({
   readNoteIds: z.array(z.string()),
   checkedPreventionKeys: z.array(z.string()),
 });
-type Preferences = z.infer<typeof preferencesSchema>;
 
 export const settingsSchema = preferencesSchema.extend({
   isContributing: z.boolean(),
