@@ -82,20 +82,19 @@ export function reopenCase({ database, clock }: ActionContext, caseId: string): 
     await saveRecord(transaction, CASES, { ...clinicalCase, closedAt: null });
     await deleteQueuedReport(transaction, caseId);
 
-    const { id, disposition } = requireRecord(
-      await findRecord(transaction, ANIMALS, clinicalCase.animalId),
+    const animal = requireRecord(await findRecord(transaction, ANIMALS, clinicalCase.animalId));
+    if (animal.disposition !== clinicalCase.outcome) return;
+    const closedCases = (await listAnimalCases(transaction, [animal.id])).filter(
+      (other) => !isCaseOpen(other),
     );
-    const cases = await listAnimalCases(transaction, [id]);
-    const isCulledByOtherCase = cases.some(
-      (other) => !isCaseOpen(other) && other.outcome === disposition,
+    const remainingOutcome = (['died', 'culled'] as const).find((outcome) =>
+      closedCases.some((other) => other.outcome === outcome),
     );
-    if (disposition === clinicalCase.outcome && !isCulledByOtherCase) {
-      await applyAnimalChange(
-        transaction,
-        { field: 'disposition', value: 'inHerd', animalIds: [id] },
-        clock.getNow(),
-      );
-    }
+    await applyAnimalChange(
+      transaction,
+      { field: 'disposition', value: remainingOutcome ?? 'inHerd', animalIds: [animal.id] },
+      clock.getNow(),
+    );
   });
 }
 

@@ -45,6 +45,7 @@ export function setTaskCompleted(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const task = requireRecord(await findRecord(transaction, TASKS, taskId));
+    if (isCompleted && task.completedAt !== null) return;
     await saveRecord(transaction, TASKS, {
       ...task,
       completedAt: isCompleted ? clock.getNow() : null,

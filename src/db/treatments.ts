@@ -144,7 +144,10 @@ export async function setCalvedAt(
   ]);
 }
 
-/** Marks treatmentIds extralabel and raises their periods. SQL's max keeps an unknown one unknown. */
+/**
+ * Marks treatmentIds extralabel and raises their periods. A null milkHours raises nothing, and SQL's
+ * max keeps a stored NULL.
+ */
 export async function extendPeriods(
   executor: SqlExecutor,
   treatmentIds: readonly string[],
@@ -154,6 +157,6 @@ export async function extendPeriods(
   await executor.run(
     `UPDATE treatments SET isExtralabel = 1, milkHours = max(milkHours, ?), meatDays = max(meatDays, ?)
      WHERE id ${IN_JSON_ARRAY}`,
-    [milkHours, meatDays, JSON.stringify(treatmentIds)],
+    [milkHours ?? 0, meatDays, JSON.stringify(treatmentIds)],
   );
 }

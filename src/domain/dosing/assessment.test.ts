@@ -150,6 +150,11 @@ describe('label periods', () => {
       { treatments: buildEarlierDoses('oxytetracycline-200-single', 24) },
     ],
     [
+      'a dose within the longer withdrawal of another formulation',
+      'ceftiofur-sodium',
+      { treatments: buildEarlierDoses('ceftiofur-crystalline-free-acid-single', 240) },
+    ],
+    [
       'an earlier dose typed by its brand',
       'tulathromycin-100-sc',
       { treatments: [buildTreatment({ drugName: 'Draxxin' })] },

@@ -3,12 +3,16 @@ import type { Drug, Route } from '@penside/contract';
 import type { Assessment } from './assessment';
 import { formatDrugName, getLabelPeriods, PERIOD_NAMES, type PeriodName } from './label';
 import { parseDecimal } from '../decimal';
+import { isDosedByWeight } from '../dose';
 
 /** Something that the user must confirm before saving. None of them refuses the dose. */
 interface Confirmation {
   title: string;
   warnings: string[];
 }
+
+// Pounds typed as kilograms differ by a factor of 2.2.
+const MAX_WEIGHT_RATIO = 2;
 
 const PERIOD_TEXT: Record<PeriodName, { name: string; unit: string }> = {
   milkHours: { name: 'Milk', unit: 'h' },
@@ -42,7 +46,16 @@ function findShortPeriods(drug: Drug, { values }: Assessment): string[] {
   });
 }
 
-export function getConfirmations(assessment: Assessment): Confirmation[] {
+function findUnusualWeight({ doses: [dose], values, prefilledWeight }: Assessment): string[] {
+  if (!dose?.weightKg || !prefilledWeight || !isDosedByWeight(values.doseUnit)) return [];
+  const ratio = dose.weightKg / prefilledWeight.value;
+  if (ratio <= MAX_WEIGHT_RATIO && ratio >= 1 / MAX_WEIGHT_RATIO) return [];
+  return [
+    `This weight is ${ratio > 1 ? 'more than twice' : 'less than half'} the animal’s last one. Check the animal and the unit.`,
+  ];
+}
+
+function getLabelConfirmations(assessment: Assessment): Confirmation[] {
   const { drug, values, doses, deviations } = assessment;
   if (drug === null) return [];
   const isProhibited = doses.some(({ labelCheck }) => labelCheck.isProhibited);
@@ -51,5 +64,12 @@ export function getConfirmations(assessment: Assessment): Confirmation[] {
     { title: 'Dangerous route', warnings: findRouteDangers(drug, values.route) },
     { title: 'Prohibited use', warnings: isProhibited ? [prohibition, ...deviations] : [] },
     { title: 'Shorter than the label', warnings: findShortPeriods(drug, assessment) },
+  ];
+}
+
+export function getConfirmations(assessment: Assessment): Confirmation[] {
+  return [
+    { title: 'Unusual weight', warnings: findUnusualWeight(assessment) },
+    ...getLabelConfirmations(assessment),
   ].filter(({ warnings }) => warnings.length > 0);
 }

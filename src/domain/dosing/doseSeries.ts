@@ -1,6 +1,6 @@
 import type { Drug } from '@penside/contract';
 
-import { getLabelPeriods } from './label';
+import { getLabelPeriods, type Periods } from './label';
 import { getSearchKey } from '../text';
 import { HOUR_MS } from '../time';
 import type { Treatment } from '../treatment';
@@ -31,33 +31,38 @@ function sharesTarget(treatment: Treatment, { quarters }: Dose): boolean {
   return quarters.some((quarter) => treatment.quarters.includes(quarter));
 }
 
-/** A dose that comes later than this after the one before starts a new series. */
-function getMaxGapMs(drug: Drug): number {
-  const { milkHours, meatDays } = getLabelPeriods(drug);
-  const intervalHours = (drug.intervalHours ?? 0) * INTERVAL_TOLERANCE.max;
-  return (
-    Math.max(MIN_SERIES_GAP_HOURS, intervalHours, milkHours ?? 0, (meatDays ?? 0) * 24) * HOUR_MS
-  );
+function getLongestPeriodHours({ milkHours, meatDays }: Periods): number {
+  return Math.max(milkHours ?? 0, (meatDays ?? 0) * 24);
 }
 
-function takeUntilGap(treatments: Treatment[], startAt: number, maxGapMs: number): Treatment[] {
-  const gapIndex = treatments.findIndex(
-    ({ givenAt }, index) =>
-      Math.abs(givenAt - (treatments[index - 1]?.givenAt ?? startAt)) >= maxGapMs,
-  );
+function takeUntilGap(
+  treatments: Treatment[],
+  startAt: number,
+  getMaxGapHours: (treatment: Treatment) => number,
+): Treatment[] {
+  const gapIndex = treatments.findIndex((treatment, index) => {
+    const gapMs = Math.abs(treatment.givenAt - (treatments[index - 1]?.givenAt ?? startAt));
+    return gapMs >= getMaxGapHours(treatment) * HOUR_MS;
+  });
   return gapIndex === -1 ? treatments : treatments.slice(0, gapIndex);
 }
 
-/** The doses in history, within a course or not, whose label withdrawals chain to that of dose. */
+/** The doses in history, within a course or not, whose withdrawals chain to that of dose. */
 export function findDoseSeries(drug: Drug, dose: Dose, history: readonly Treatment[]): DoseSeries {
-  const maxGapMs = getMaxGapMs(drug);
+  const labelGapHours = Math.max(
+    MIN_SERIES_GAP_HOURS,
+    (drug.intervalHours ?? 0) * INTERVAL_TOLERANCE.max,
+    getLongestPeriodHours(getLabelPeriods(drug)),
+  );
   const relatedDoses = history
     .filter((treatment) => sharesTarget(treatment, dose) && sharesIngredient(treatment, drug))
     .sort((left, right) => left.givenAt - right.givenAt);
   const earlierDoses = relatedDoses.filter(({ givenAt }) => givenAt <= dose.givenAt).reverse();
   const laterDoses = relatedDoses.filter(({ givenAt }) => givenAt > dose.givenAt);
   return {
-    earlierDoses: takeUntilGap(earlierDoses, dose.givenAt, maxGapMs),
-    laterDoses: takeUntilGap(laterDoses, dose.givenAt, maxGapMs),
+    earlierDoses: takeUntilGap(earlierDoses, dose.givenAt, (earlierDose) =>
+      Math.max(labelGapHours, getLongestPeriodHours(earlierDose)),
+    ),
+    laterDoses: takeUntilGap(laterDoses, dose.givenAt, () => labelGapHours),
   };
 }

@@ -12,7 +12,11 @@ import {
 import { formatRegimenName, type Periods } from './label';
 import { removeDuplicates } from '../collections';
 import { capitalizeText } from '../text';
+import { DAY_MS } from '../time';
 import { getDrugKey, type Treatment } from '../treatment';
+
+// An older dose belongs to another illness, so its quarters and extralabel figures are not copied.
+const OWN_USE_RETENTION_DAYS = 14;
 
 export type DrugChoice = Pick<Treatment, 'drugId' | 'drugName'>;
 
@@ -57,7 +61,10 @@ export function getChosenDrugFields(
   const isSameDrug = (treatment: Treatment): boolean =>
     getDrugKey(treatment) === getDrugKey(choice);
   const latestUse = latestDrugUses.find(isSameDrug);
-  const ownUse = getSolePatient(context)?.treatments.find(isSameDrug);
+  const ownUse = getSolePatient(context)?.treatments.find(
+    (treatment) =>
+      isSameDrug(treatment) && context.now - treatment.givenAt < OWN_USE_RETENTION_DAYS * DAY_MS,
+  );
 
   if (latestUse)
     return {

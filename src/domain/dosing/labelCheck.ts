@@ -31,7 +31,10 @@ export interface DrugUse extends Pick<
 }
 
 export interface LabelCheck {
-  /** Why the use is extralabel, in the user's words. Empty when it follows the label. */
+  /**
+   * Why the use is extralabel, in the user's words. Empty when it follows the label. Each names the
+   * entered figure, so that changing the figure makes a new deviation and clears the periods again.
+   */
   deviations: string[];
   /** The classes that matter to the label and that the record cannot rule out. */
   questions: AnimalClass[];
@@ -41,7 +44,8 @@ export interface LabelCheck {
 function findProductDeviations(drug: Drug, use: DrugUse, isFirstDose: boolean): string[] {
   const deviations: string[] = [];
   const routes = getLabelRoutes(drug);
-  if (!routes.includes(use.route)) deviations.push(`The label’s route is ${routes.join(' or ')}`);
+  if (!routes.includes(use.route))
+    deviations.push(`The label’s route is ${routes.join(' or ')}, not ${use.route}`);
   if (drug.restrictions.includes('earSiteOnly') && !/\bears?\b/i.test(use.site))
     deviations.push('The label’s site is the ear');
 
@@ -51,7 +55,9 @@ function findProductDeviations(drug: Drug, use: DrugUse, isFirstDose: boolean): 
     (use.dose >= min && use.dose <= max) ||
     (isFirstDose && use.dose === loading);
   if (use.doseUnit !== unit || !isLabelDose)
-    deviations.push(`The label’s dose is ${formatDoseRange(drug)}`);
+    deviations.push(
+      `The label’s dose is ${formatDoseRange(drug)}, not ${use.dose ?? 'in'} ${use.doseUnit}`,
+    );
 
   const strengths = [drug.concentration, ...drug.concentrationOptions].filter(
     (strength) => strength !== null,
@@ -61,7 +67,9 @@ function findProductDeviations(drug: Drug, use: DrugUse, isFirstDose: boolean): 
     strengths.length > 0 &&
     !strengths.includes(use.concentration)
   ) {
-    deviations.push(`This label is for a strength of ${strengths.join(' or ')}`);
+    deviations.push(
+      `This label is for a strength of ${strengths.join(' or ')}, not ${use.concentration}`,
+    );
   }
   return deviations;
 }
@@ -119,7 +127,7 @@ function findIntervalDeviations(
       : [];
   }
   if (use.courseIntervalHours !== null && use.courseIntervalHours !== intervalHours) {
-    return [`The label’s interval is ${intervalHours} h`];
+    return [`The label’s interval is ${intervalHours} h, not ${use.courseIntervalHours} h`];
   }
   return gapsHours
     .filter(

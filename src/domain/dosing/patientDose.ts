@@ -4,7 +4,7 @@ import { getAgeMonths } from '../animal';
 import { calculateDoseVolumeMl } from '../dose';
 import { getLocalDate } from '../time';
 import type { TrackedTreatment } from '../treatment';
-import { type DosingContext, getOtherTreatments } from './context';
+import { type DosingContext, getOtherTreatments, getSolePatient } from './context';
 import { findDoseSeries } from './doseSeries';
 import { checkLabelUse, type DrugUse, type LabelCheck } from './labelCheck';
 import { findContinuedDose, type Patient } from './patient';
@@ -69,4 +69,12 @@ export function assessPatientDose(
   );
   const extendedDoses = labelCheck.deviations.length > 0 ? series.laterDoses : [];
   return { ...figures, labelCheck, extendedDoseIds: extendedDoses.map(({ id }) => id) };
+}
+
+/** The deviations of the treatment that is being edited, with the figures that it was saved with. */
+export function findSavedDeviations(drug: Drug | null, context: DosingContext): string[] {
+  const { original } = context;
+  if (original === null) return [];
+  const use = { ...original, site: original.site ?? '', addedDoseCount: 1, courseDoseCount: 1 };
+  return assessPatientDose(getSolePatient(context), drug, use, context).labelCheck.deviations;
 }

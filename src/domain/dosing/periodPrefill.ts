@@ -5,6 +5,7 @@ import type { Treatment } from '../treatment';
 import type { DosingContext } from './context';
 import { formatPeriodInputs, type TreatmentDraft, UNTYPED_PERIODS } from './draft';
 import { getLabelPeriods, type PeriodName, type Periods } from './label';
+import { findSavedDeviations } from './patientDose';
 
 export interface FilledPeriods extends Record<PeriodName, string> {
   isNotMilked: boolean;
@@ -25,13 +26,16 @@ export function getTypedPeriods(
 function getEditedPeriods(
   original: Treatment,
   draft: TreatmentDraft,
-  isExtralabel: boolean,
+  deviations: readonly string[],
+  savedDeviations: readonly string[],
 ): Periods {
+  if (deviations.length === 0) return original;
+  const hasNewDeviation = deviations.some((deviation) => !savedDeviations.includes(deviation));
   const isSameDose =
     original.route === draft.route &&
     original.doseUnit === draft.doseUnit &&
     original.dose === parseDecimal(draft.dose ?? '');
-  return !isExtralabel || (original.isExtralabel && isSameDose) ? original : UNTYPED_PERIODS;
+  return original.isExtralabel && isSameDose && !hasNewDeviation ? original : UNTYPED_PERIODS;
 }
 
 /** The periods that the form shows: typed, else saved, else the label's, else blank. */
@@ -39,15 +43,18 @@ export function fillPeriods(
   draft: TreatmentDraft,
   drug: Drug | null,
   deviations: readonly string[],
-  { patients, original, settings }: DosingContext,
+  context: DosingContext,
 ): FilledPeriods {
+  const { patients, original, settings } = context;
   const isExtralabel = deviations.length > 0;
   const editedDose =
     original?.drugId === draft.drugId && original.drugName === draft.drugName ? original : null;
   const usesLabel = drug !== null && !isExtralabel && settings.labelRegion === 'US';
   const labelPeriods = usesLabel ? getLabelPeriods(drug) : UNTYPED_PERIODS;
   const prefill = formatPeriodInputs(
-    editedDose ? getEditedPeriods(editedDose, draft, isExtralabel) : labelPeriods,
+    editedDose
+      ? getEditedPeriods(editedDose, draft, deviations, findSavedDeviations(drug, context))
+      : labelPeriods,
   );
   const typed = getTypedPeriods(draft, deviations);
   const milkHours = typed.milkHours ?? prefill.milkHours;

@@ -41,7 +41,8 @@ export function useCullConfirmation(): (
         withdrawal.isActive ? withdrawal : entry.withdrawal,
         format,
       );
-      return `${entry.animal.tag}: ${restrictions.reverse().join('. ')}.`;
+      const ending = withdrawal.isActive ? '' : ' Culling ends this wait.';
+      return `${entry.animal.tag}: ${restrictions.reverse().join('. ')}.${ending}`;
     });
     if (warnings.length === 0) return true;
     return requestConfirmation({

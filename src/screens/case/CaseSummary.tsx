@@ -22,16 +22,30 @@ import { MonographButton } from '../reference/MonographButton';
 const SEVERITY_TONES = { mild: 'neutral', moderate: 'warning', severe: 'error' } as const;
 
 export function CaseSummary({
-  record: { clinicalCase, recheckOn },
+  record: { animalRecord, clinicalCase, recheckOn },
 }: {
   record: CaseRecord;
 }): ReactNode {
   const { id, severity, signs, presentedOn, finalDiagnosis, outcome, closedAt } = clinicalCase;
+  const { animal } = animalRecord;
   const navigation = useNavigation<Navigation>();
   const format = useTimeFormat();
   const reference = useReference();
-  const { showSnackbar } = useFeedback();
+  const { requestConfirmation, showSnackbar } = useFeedback();
   const reopenCase = useReopenCaseMutation();
+
+  async function handleReopen(): Promise<void> {
+    const isConfirmed =
+      animal.disposition !== outcome ||
+      (await requestConfirmation({
+        title: 'Reopen this case?',
+        message: `It was closed as ${outcome}. Reopening undoes that for ${animal.tag} until you close it again.`,
+        confirmLabel: 'Reopen the case',
+      }));
+    if (!isConfirmed) return;
+    await reopenCase(id);
+    showSnackbar('Case reopened');
+  }
 
   return (
     <>
@@ -49,13 +63,7 @@ export function CaseSummary({
             onPress={() => navigation.navigate('CloseCase', { caseId: id })}
           />
         ) : (
-          <Button
-            label="Reopen"
-            icon="undo"
-            variant="secondary"
-            isCompact
-            onPress={() => reopenCase(id).then(() => showSnackbar('Case reopened'))}
-          />
+          <Button label="Reopen" icon="undo" variant="secondary" isCompact onPress={handleReopen} />
         )}
       </Row>
       {signs.length > 0 && <Text>{signs.join(', ')}</Text>}

@@ -9,6 +9,7 @@ import { ProgressBanner } from '@/components/ProgressBanner';
 import { ScrollScreen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFeedback } from '@/components/feedback/FeedbackContext';
+import { FieldHint } from '@/components/form/LabeledField';
 import { useJobProgress } from '@/components/useJobProgress';
 import type { Herd } from '@/domain/herd/herd';
 import { type ImportOptions, planImport, readHerdTable } from '@/domain/herdImport';
@@ -44,6 +45,9 @@ export function ImportPreview({ title, file, herd, onDiscard }: Props): ReactNod
   const skippedRowCount = rejectedRows.filter(({ isRowSkipped }) => isRowSkipped).length;
   const importedCount = newAnimals.length + updatedAnimals.length;
   const hasQuestions = reading.ambiguities.length > 0;
+  const hasUndatedWeights = reading.animals.some(
+    ({ weightKg, weightDate }) => weightKg !== null && weightDate === null,
+  );
 
   function changeOptions(changes: Partial<ImportOptions>): void {
     setOptions({ ...options, ...changes });
@@ -94,6 +98,11 @@ export function ImportPreview({ title, file, herd, onDiscard }: Props): ReactNod
           value={formatInteger(rejectedRows.length - skippedRowCount)}
         />
       </Card>
+      {hasUndatedWeights && (
+        <FieldHint>
+          Weights with no date count as today’s. If they are older, add a “Weight date” column.
+        </FieldHint>
+      )}
       {plan.registeredAnimals.length > 0 && (
         <SwitchRow
           label="Update pen and weight"

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { createTextOptions, OptionSheet } from '@/components/OptionSheet';
+import { ReadFailure } from '@/components/ScreenLoader';
+import { Sheet } from '@/components/Sheet';
 import { MAX_NAME_LENGTH, resolvePen, UNASSIGNED_PEN } from '@/domain/animal';
 import { sortNaturally } from '@/domain/text';
 import { usePensQuery } from '@/hooks/animals';
@@ -13,7 +15,13 @@ interface Props {
 
 /** Pick a pen or type a new one. */
 export function PenSheet({ onSelect, ...props }: Props): ReactNode {
-  const pens = usePensQuery().data;
+  const { data: pens, isError, refetch } = usePensQuery();
+  if (isError)
+    return (
+      <Sheet {...props}>
+        <ReadFailure onRetry={() => refetch()} />
+      </Sheet>
+    );
   return (
     pens && (
       <OptionSheet

@@ -6,7 +6,7 @@ import { useFeedback } from '@/components/feedback/FeedbackContext';
 import { useGuardedHandler } from '@/components/feedback/useGuardedHandler';
 import { ButtonField } from '@/components/form/ButtonField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { getRegimenFields } from '@/domain/dosing/draft';
+import { getRegimenFields, UNTYPED_PERIODS } from '@/domain/dosing/draft';
 import type { TreatmentInput } from '@/domain/dosing/treatmentSchema';
 import { findDrug } from '@/domain/reference';
 import { joinDetails } from '@/domain/text';
@@ -51,12 +51,18 @@ function Calculator({ data, drugId, onChangeAnimals }: Props): ReactNode {
     patient ? dosing.submitDose(saveDose) : setPickerPurpose('attach'),
   );
 
+  /** Periods that were chosen for one animal, such as a steer's milk hours, do not suit another. */
+  function changeAnimals(animalIds: string[]): void {
+    if (patient) dosing.form.setValues({ ...UNTYPED_PERIODS, isNotMilked: null });
+    onChangeAnimals(animalIds);
+  }
+
   function handlePick({ id }: { id: string }): void {
     isAttachPendingRef.current = pickerPurpose === 'attach';
     // Attaching keeps the figures on screen. Choosing an animal brings that animal's weight.
     const { dose, weight } = dosing.assessment.values;
     dosing.form.setValues(pickerPurpose === 'attach' ? { dose, weight } : { weight: null });
-    onChangeAnimals([id]);
+    changeAnimals([id]);
   }
 
   // The label checks need the animal's record, so an attach resumes once that has loaded.
@@ -80,7 +86,7 @@ function Calculator({ data, drugId, onChangeAnimals }: Props): ReactNode {
         text={joinDetails([patient?.animal.tag, patient?.animal.name, patient?.animal.penGroup])}
         hint={canAttach ? undefined : 'With no open case, the result can’t be attached.'}
         onPress={() => setPickerPurpose('calculate')}
-        onClear={() => onChangeAnimals([])}
+        onClear={() => changeAnimals([])}
       />
       <CaseField dosing={dosing} />
       <DosingFields dosing={dosing} />

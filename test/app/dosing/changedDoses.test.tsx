@@ -6,8 +6,10 @@ import { NOW } from '../../support/builders';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectFields,
+  expectText,
   fill,
   fillDose,
+  launchApp,
   launchOnAnimal,
   pickDate,
   press,
@@ -77,4 +79,58 @@ it('prefills the recorded weight, not one that was typed for a later dose', asyn
   await press('Treat');
 
   expectFields({ 'Weight, kg': '600' });
+});
+
+it('clears a period that was typed for a smaller extralabel dose', async () => {
+  await launchOnAnimal(phone);
+  await press('Treat');
+  await selectOption('Drug', 'LA-200 single', /^Oxytetracycline/);
+  await fill({ 'Dose, mg/kg': '22', 'Meat withdrawal': '30' });
+  await fill({ 'Dose, mg/kg': '60' });
+
+  expectFields({ 'Meat withdrawal': '' });
+});
+
+describe('editing an extralabel dose', () => {
+  beforeEach(async () => {
+    await phone.addTreatment(animal, {
+      ...getRegimenDose(PENICILLIN, 600),
+      dose: 22000,
+      meatDays: 30,
+      isExtralabel: true,
+    });
+    await launchOnAnimal(phone);
+    await press('Edit');
+  });
+
+  it('keeps its periods when only the lot number changes', async () => {
+    await fill({ 'Lot number': '4471B' });
+
+    expectFields({ 'Meat withdrawal': '30' });
+  });
+
+  it('clears its periods on a further deviation', async () => {
+    await fill({ 'Conc., IU/mL': '150000' });
+
+    expectFields({ 'Meat withdrawal': '' });
+  });
+});
+
+it('asks before saving a weight that looks like pounds typed as kilograms', async () => {
+  await launchOnAnimal(phone);
+  await press('Treat');
+  await fillDose({ 'Weight, kg': '1320' });
+  await press('Save');
+
+  await expectText('Unusual weight');
+});
+
+it('does not carry a steer’s milk hours to the next animal in the calculator', async () => {
+  await phone.addAnimal({ tag: 'S-1', sex: 'steer' });
+  await launchApp(phone);
+  await press('Calculator', /^Animal: /, /^S-1,/);
+  await fillDose({ 'Milk withdrawal': '0' });
+  await press(/^Animal: /, /^A-101,/);
+
+  expectFields({ 'Milk withdrawal': '' });
 });

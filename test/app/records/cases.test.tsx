@@ -106,7 +106,7 @@ describe('an open case', () => {
 
   it('returns the animal to the herd when a case closed as died is reopened', async () => {
     await closeOpenCase('Foot rot', 'Died');
-    await press('Reopen');
+    await press('Reopen', 'Reopen the case');
 
     expect(phone.selectRows('SELECT disposition FROM animals')).toEqual([
       { disposition: 'inHerd' },

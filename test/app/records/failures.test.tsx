@@ -71,8 +71,8 @@ it('keeps the form and says so when a save fails', async () => {
 
 it('offers Retry when a screen cannot read its records', async () => {
   await phone.addAnimal();
-  await launchApp(phone);
   failStatements(/animalChanges/);
+  await launchApp(phone);
   await press('Herd');
   stopFailing();
   await press('Retry');
