@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/chromium';
@@ -7,7 +9,7 @@ export default defineConfig({
   testIgnore: 'screenshots/*',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 4),
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
