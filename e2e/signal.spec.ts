@@ -17,15 +17,15 @@ const test = baseTest.extend({
 });
 
 async function openAndCloseCase(app: AppPage) {
-  await app.press('New case');
-  await app.choose('Lameness', 'Mild');
-  await app.press('Save and examine');
-  await app.fill({ Temperature: '39.5' });
-  await app.press('Save examination', 'Close case', /^Final diagnosis/, /^Foot rot/);
-  await app.choose('Recovered');
-  await app.press('Close case');
+  await app.pressButtons('New case');
+  await app.chooseOptions('Lameness', 'Mild');
+  await app.pressButtons('Save and examine');
+  await app.fillFields({ Temperature: '39.5' });
+  await app.pressButtons('Save examination', 'Close case', /^Final diagnosis/, /^Foot rot/);
+  await app.chooseOptions('Recovered');
+  await app.pressButtons('Close case');
   await app.getControl('Reopen').waitFor();
-  await app.press('Back');
+  await app.pressButtons('Back');
 }
 
 test('five closed cases, two of them offline, reach a board served from PostgreSQL', async ({
@@ -37,14 +37,14 @@ test('five closed cases, two of them offline, reach a board served from PostgreS
   page.on('response', (response) => {
     if (response.request().method() === 'POST' && response.status() === 204) acceptedCount += 1;
   });
-  await app.press('Add animal');
-  await app.fill({ 'Ear tag': 'A-101' });
-  await app.press('Save');
+  await app.pressButtons('Add animal');
+  await app.fillFields({ 'Ear tag': 'A-101' });
+  await app.pressButtons('Save');
   await app.openTab('More');
-  await app.press(/^Signal board/);
+  await app.pressButtons(/^Signal board/);
   await app.getControl('Contribute my closed cases', 'switch').click();
-  await app.fill({ District: 'Tulare County' });
-  await app.press('Start contributing', 'Back');
+  await app.fillFields({ District: 'Tulare County' });
+  await app.pressButtons('Start contributing', 'Back');
   await app.openAnimal('A-101');
 
   for (const isOffline of [false, false, false, true, true]) {
@@ -55,8 +55,8 @@ test('five closed cases, two of them offline, reach a board served from PostgreS
   await context.setOffline(false);
   await expect.poll(() => acceptedCount).toBe(5);
 
-  await app.press('Back');
+  await app.pressButtons('Back');
   await app.openTab('More');
-  await app.press(/^Signal board/);
+  await app.pressButtons(/^Signal board/);
   await expect(app.getControl(/^Foot rot.* 5 this week/)).toBeVisible();
 });

@@ -9,7 +9,7 @@ export class AppPage {
   constructor(readonly page: Page) {}
 
   /** storage holds the preview's `dev.*` settings. */
-  async open(url: string, storage: Record<string, string>) {
+  async openPreview(url: string, storage: Record<string, string>) {
     await this.page.addInitScript(
       (items) => {
         for (const [key, value] of Object.entries(items)) localStorage[key] ??= value;
@@ -29,20 +29,20 @@ export class AppPage {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
-  async press(...names: Name[]) {
+  async pressButtons(...names: Name[]) {
     for (const name of names) await this.getControl(name).click();
   }
 
-  async choose(...names: Name[]) {
+  async chooseOptions(...names: Name[]) {
     for (const name of names) await this.getControl(name, 'radio').click();
   }
 
   async chooseMenuItem(name: Name) {
-    await this.press('More options');
+    await this.pressButtons('More options');
     await this.getControl(name, 'menuitem').click();
   }
 
-  async fill(textByLabel: Record<string, string>) {
+  async fillFields(textByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textByLabel))
       await this.getControl(label, 'textbox').fill(text);
   }
@@ -53,20 +53,20 @@ export class AppPage {
 
   async openAnimal(tag: string) {
     await this.openTab('Herd');
-    await this.fill({ 'Search animals': tag });
+    await this.fillFields({ 'Search animals': tag });
     await this.page.keyboard.press('Enter');
     await this.getControl('Edit animal').waitFor();
   }
 
   async chooseDrug(query: string, option: Name) {
-    await this.press(/^Drug: /);
-    await this.fill({ 'Generic or brand name': query });
-    await this.press(option);
+    await this.pressButtons(/^Drug: /);
+    await this.fillFields({ 'Generic or brand name': query });
+    await this.pressButtons(option);
   }
 
   async pickFile(buttonName: string, file: Parameters<Locator['setInputFiles']>[0]) {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press(buttonName);
+    await this.pressButtons(buttonName);
     await (await chooser).setFiles(file);
   }
 

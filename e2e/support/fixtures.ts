@@ -27,7 +27,7 @@ export const test = baseTest.extend<Fixtures>({
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     const app = new AppPage(page);
-    await app.open(String(process.env.PREVIEW_URL), {
+    await app.openPreview(String(process.env.PREVIEW_URL), {
       'dev.apiBaseUrl': apiBaseUrl,
     });
     await provide(app);

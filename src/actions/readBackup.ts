@@ -58,7 +58,7 @@ export async function readBackup(
 
     offset += bytes.length + 1;
     onProgress(offset / file.sizeBytes);
-    // Reading blocks JavaScript, so the screen gets a turn after each chunk.
+    // Reading blocks JavaScript, so it yields to the event loop after each chunk.
     await new Promise((resolve) => setTimeout(resolve));
   }
   return checker.getSummary();

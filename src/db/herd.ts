@@ -5,7 +5,7 @@ import { getScalar, getValues, IN_JSON_ARRAY, type SqlExecutor } from './databas
 
 const MAX_PATCHED_CHANGES = 500;
 
-/** An in-memory log of changed animals. Triggers fill it, so no write can forget to. */
+/** An in-memory log of changed animals. Triggers fill it, so no write can omit it. */
 export const ANIMAL_CHANGE_LOG_SQL = `
   CREATE TEMP TABLE IF NOT EXISTS animalChanges (revision INTEGER PRIMARY KEY, animalId TEXT);
   CREATE TEMP TRIGGER IF NOT EXISTS logAnimalInsert AFTER INSERT ON animals
@@ -53,7 +53,7 @@ function createEntry(tuple: EntryTuple): HerdEntry {
   };
 }
 
-/** Every cell of a result crosses the native bridge, so the rows travel as one JSON cell. */
+/** Every cell of a result crosses the native bridge, so the rows are serialized as one JSON cell. */
 async function listEntries(executor: SqlExecutor, ids?: readonly string[]): Promise<HerdEntry[]> {
   const columns = `id, tag, eid, name, breed, penGroup, photoFileName, isQuarantined, disposition,
     tagSearchKey, unpaddedTagKey, textSearchKey`;

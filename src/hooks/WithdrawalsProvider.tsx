@@ -44,7 +44,7 @@ export function WithdrawalsProvider({ children }: { children: ReactNode }): Reac
 
   const readClock = useEffectEvent(() => {
     const at = clock.getNow();
-    // Setting the phone's clock back revives withdrawals that the loaded rows leave out.
+    // Setting the phone's clock back reactivates withdrawals that the loaded rows leave out.
     if (at < data.loadedAt) void queryClient.invalidateQueries({ queryKey: RECORDS_KEY });
     else setTick({ data, at });
   });

@@ -10,7 +10,7 @@ import { REPORTS_KEY } from './OutboxesProvider';
 import { type Mutation, RECORDS_KEY, useAction, useRecordQuery } from './records';
 import { SETTINGS_KEY } from './settings';
 
-/** The last good answer for a view. A null district is the view of all districts. */
+/** The last successful response for a view. A null district is the view of all districts. */
 export function useCachedBoardQuery(district: string | null): UseQueryResult<CachedBoard | null> {
   const { database } = useActionContext();
   return useQuery({

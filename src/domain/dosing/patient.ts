@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS } from '../time';
 import { getDrugKey, type TrackedTreatment, type Treatment } from '../treatment';
 
 const ANSWER_RETENTION_DAYS = 7;
-// A later dose starts afresh, so that a forgotten course cannot absorb a new one.
+// A dose that is later than this does not continue the open course.
 const MAX_DOSE_DELAY_DAYS = 3;
 
 export interface Patient {

@@ -72,7 +72,7 @@ export function previewHold(
   if (!firstDose) return null;
   if (!secondDose) return previewDose(firstDose);
 
-  // Animals of a group differ in their other treatments, so the line speaks of this dose alone.
+  // Animals of a group differ in their other treatments, so the line describes this dose alone.
   const text = previewDose({ ...firstDose, patient: null, continuedDose: null });
   return text.countdown ? { ...text, label: formatOwnPeriodLabel(product) } : text;
 }

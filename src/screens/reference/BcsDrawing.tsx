@@ -30,18 +30,19 @@ const TAIL_PATH = `M-5 ${HEIGHT} L-9 74 Q-9 58 0 58 Q9 58 9 74 L5 ${HEIGHT}`;
 export function BcsDrawing({ score }: { score: number }): ReactNode {
   const { colors } = useTheme();
   const cover = (score - BCS_RANGE.min) / (BCS_RANGE.max - BCS_RANGE.min);
-  const interpolate = (thin: number, fat: number): number => thin + (fat - thin) * cover;
+  const interpolateByCover = (thin: number, fat: number): number => thin + (fat - thin) * cover;
 
   const rightSide = OUTLINE.map(({ thin, fat }): Coordinate => [
-    interpolate(thin[0], fat[0]),
-    interpolate(thin[1], fat[1]),
+    interpolateByCover(thin[0], fat[0]),
+    interpolateByCover(thin[1], fat[1]),
   ]);
   const leftSide = rightSide
     .slice(1)
     .map(([x, y]): Coordinate => [-x, y])
     .reverse();
   const outline =
-    line().curve(curveCardinal.tension(interpolate(0.45, 0)))([...leftSide, ...rightSide]) ?? '';
+    line().curve(curveCardinal.tension(interpolateByCover(0.45, 0)))([...leftSide, ...rightSide]) ??
+    '';
   const stroke = {
     stroke: colors.textPrimary,
     strokeWidth: 2.5,
@@ -69,23 +70,23 @@ export function BcsDrawing({ score }: { score: number }): ReactNode {
             <Ellipse
               cx={15}
               cy={84}
-              rx={interpolate(12, 2)}
-              ry={interpolate(21, 6)}
+              rx={interpolateByCover(12, 2)}
+              ry={interpolateByCover(21, 6)}
               fill={colors.outline}
-              opacity={interpolate(0.9, 0)}
+              opacity={interpolateByCover(0.9, 0)}
             />
             <Path
-              d={`M20 ${interpolate(108, 104)} Q30 ${interpolate(122, 112)} ${interpolate(38, 44)} 98`}
+              d={`M20 ${interpolateByCover(108, 104)} Q30 ${interpolateByCover(122, 112)} ${interpolateByCover(38, 44)} 98`}
               fill="none"
               {...stroke}
-              opacity={interpolate(1, 0.15)}
+              opacity={interpolateByCover(1, 0.15)}
             />
             <Path
-              d={`M62 ${interpolate(60, 62)} Q${interpolate(44, 62)} 74 ${interpolate(43, 56)} 90`}
+              d={`M62 ${interpolateByCover(60, 62)} Q${interpolateByCover(44, 62)} 74 ${interpolateByCover(43, 56)} 90`}
               fill="none"
               {...stroke}
               strokeWidth={1.5}
-              opacity={interpolate(0.9, 0)}
+              opacity={interpolateByCover(0.9, 0)}
             />
           </G>
         ))}

@@ -8,13 +8,13 @@ import {
   closeOpenCase,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   fillDose,
   launchApp,
   launchOnAnimal,
   listLabels,
   moveClock,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 import { startTestApi } from '../../support/testApi';
@@ -28,9 +28,9 @@ beforeEach(async () => {
 it('acceptance check 1: a fresh install saves A-101 into the Pen 3 section', async () => {
   await launchApp(phone);
   await expectText('No animals yet');
-  await press('Add animal');
-  await fill({ 'Ear tag': 'A-101', 'Pen group': 'Pen 3' });
-  await press('Save', 'Herd');
+  await pressControls('Add animal');
+  await fillFields({ 'Ear tag': 'A-101', 'Pen group': 'Pen 3' });
+  await pressControls('Save', 'Herd');
 
   expect(listLabels(/^(Pen 3|A-101)/)).toEqual(['Pen 3, 1 head', 'A-101, Healthy']);
 });
@@ -38,8 +38,8 @@ it('acceptance check 1: a fresh install saves A-101 into the Pen 3 section', asy
 it('acceptance check 2: 450 kg at 2.2 mg/kg and 50 mg/mL is 19.8 mL in 2 IM injections', async () => {
   await phone.addAnimal({ weightKg: 450 });
   await launchOnAnimal(phone);
-  await press('Treat');
-  await fill({ 'Dose, mg/kg': '2.2', 'Conc., mg/mL': '50' });
+  await pressControls('Treat');
+  await fillFields({ 'Dose, mg/kg': '2.2', 'Conc., mg/mL': '50' });
 
   await expectText('19.8 mL');
   await expectText(/^Split into 2 IM injections of 9.9 mL/);
@@ -48,9 +48,9 @@ it('acceptance check 2: 450 kg at 2.2 mg/kg and 50 mg/mL is 19.8 mL in 2 IM inje
 it('acceptance check 3: a treatment shows the banner with its milk-safe time', async () => {
   await phone.addAnimal();
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose();
-  await press('Save');
+  await pressControls('Save');
 
   await expectText('DO NOT SHIP / DO NOT SELL');
   await expectText('Mon 11 Jan, 09:40');
@@ -60,9 +60,9 @@ it('acceptance check 4: with a 2 h lead time, a 3 h withdrawal notifies after 1 
   await phone.addAnimal();
   await phone.saveSettings({ leadTimeHours: 2 });
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose({ 'Milk withdrawal': '3', 'Meat withdrawal': '0' });
-  await press('Save');
+  await pressControls('Save');
 
   await moveClock(phone, HOUR_MS - MINUTE_MS);
   expect(phone.notifier.deliveredNotifications).toEqual([]);
@@ -72,7 +72,7 @@ it('acceptance check 4: with a 2 h lead time, a 3 h withdrawal notifies after 1 
   ]);
 });
 
-it('acceptance check 5: after the last withdrawal the banner goes and the animal is healthy', async () => {
+it('acceptance check 5: after the last withdrawal the banner is removed and the animal is healthy', async () => {
   await phone.addTreatment(await phone.addAnimal());
   await launchOnAnimal(phone);
   await expectText('DO NOT SHIP / DO NOT SELL');
@@ -86,8 +86,8 @@ it('acceptance check 5: after the last withdrawal the banner goes and the animal
 it('acceptance check 6: 39.0 °C after 40.5 °C shows −1.5 with a down arrow', async () => {
   await phone.addExamination(await phone.addCase(await phone.addAnimal()), { tempC: 40.5 });
   await launchOnAnimal(phone);
-  await press(/^Respiratory/, 'Re-examine');
-  await fill({ Temperature: '39.0' });
+  await pressControls(/^Respiratory/, 'Re-examine');
+  await fillFields({ Temperature: '39.0' });
 
   expect(screen.getByLabelText('Down: −1.5')).toBeOnTheScreen();
 });
@@ -95,14 +95,14 @@ it('acceptance check 6: 39.0 °C after 40.5 °C shows −1.5 with a down arrow',
 it('acceptance check 7: a case closes only with a diagnosis, and reopens', async () => {
   await phone.addCase(await phone.addAnimal());
   await launchOnAnimal(phone);
-  await press(/^Respiratory/, 'Close case', 'Close case');
+  await pressControls(/^Respiratory/, 'Close case', 'Close case');
   await expectText('Choose or type the final diagnosis');
 
-  await press('Back');
+  await pressControls('Back');
   await closeOpenCase();
   await expectText('Closed');
 
-  await press('Reopen');
+  await pressControls('Reopen');
   await expectText('Open');
 });
 
@@ -110,7 +110,7 @@ it('acceptance check 8: the quarantine filter shows only the quarantined animal'
   await phone.addAnimal({ tag: 'A-1' });
   await phone.addAnimal({ tag: 'A-2', isQuarantined: true });
   await launchApp(phone);
-  await press('Herd', 'Quarantine 1');
+  await pressControls('Herd', 'Quarantine 1');
 
   expect(listLabels(/^A-/)).toEqual(['A-2, Quarantine']);
 });
@@ -121,12 +121,12 @@ it('acceptance check 9: a closed case is reported only after contribution is swi
   await phone.addCase(animal, { bodySystem: 'metabolic' });
   await phone.addCase(animal, { bodySystem: 'lameness' });
   await launchOnAnimal(phone);
-  await press(/^Metabolic/);
+  await pressControls(/^Metabolic/);
   await closeOpenCase('Ketosis');
 
-  await press('Back', 'Back', 'More', /^Signal board/, 'Contribute my closed cases');
-  await fill({ District: 'Tulare County' });
-  await press('Start contributing', 'Herd', /^A-101/, /^Lameness/);
+  await pressControls('Back', 'Back', 'More', /^Signal board/, 'Contribute my closed cases');
+  await fillFields({ District: 'Tulare County' });
+  await pressControls('Start contributing', 'Herd', /^A-101/, /^Lameness/);
   await closeOpenCase('Foot rot');
 
   const expectedReport = {
@@ -149,7 +149,7 @@ it('acceptance check 10: two phones play the same twelve questions', async () =>
   for (const player of [phone, secondPhone]) {
     await player.saveSettings({ nickname: 'Chute9' });
     await relaunchApp(player);
-    await press('Drill', 'Start', 'End the drill', 'End it');
+    await pressControls('Drill', 'Start', 'End the drill', 'End it');
     stemLists.push((await screen.findAllByText(/^\d+\. /)).map(({ props }) => props.children));
   }
 
@@ -160,7 +160,7 @@ it('acceptance check 10: two phones play the same twelve questions', async () =>
 it('acceptance check 11: offline, the drill plays the fallback deck and says "not ranked"', async () => {
   await (await startTestApi(phone)).setFault('offline');
   await launchApp(phone);
-  await press('Drill', 'Start');
+  await pressControls('Drill', 'Start');
 
   await expectText('Question 1 of 12');
   await expectText(/not ranked/);
@@ -169,9 +169,9 @@ it('acceptance check 11: offline, the drill plays the fallback deck and says "no
 it('acceptance check 12: with one open case, Attach to case adds the treatment to it', async () => {
   const { id: caseId } = await phone.addCase(await phone.addAnimal());
   await launchApp(phone);
-  await press('Calculator');
+  await pressControls('Calculator');
   await fillDose();
-  await press('Attach to case');
+  await pressControls('Attach to case');
 
   expect(phone.selectRows('SELECT caseId, volumeMl FROM treatments')).toEqual([
     { caseId, volumeMl: 19.8 },

@@ -7,12 +7,12 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectFields,
   expectText,
-  fill,
+  fillFields,
   fillDose,
   launchApp,
   launchOnAnimal,
   pickDate,
-  press,
+  pressControls,
   selectOption,
 } from '../../support/screenActions';
 
@@ -28,16 +28,16 @@ beforeEach(async () => {
 
 it('clears a typed period when the dose then leaves the label', async () => {
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await selectOption('Drug', 'LA-200 single', /^Oxytetracycline/);
-  await fill({ 'Meat withdrawal': '30', 'Dose, mg/kg': '40' });
+  await fillFields({ 'Meat withdrawal': '30', 'Dose, mg/kg': '40' });
 
   expectFields({ 'Meat withdrawal': '' });
 });
 
 it('does not carry the figures of one free-text drug to another', async () => {
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose();
   await selectOption('Drug', 'Drug B');
 
@@ -47,26 +47,26 @@ it('does not carry the figures of one free-text drug to another', async () => {
 it('gives a later dose the periods of an extralabel dose that is back-dated before it', async () => {
   await phone.addTreatment(animal, getRegimenDose(PENICILLIN, 600));
   await launchOnAnimal(phone);
-  await press('Treat', /^Penicillin/);
+  await pressControls('Treat', /^Penicillin/);
   await pickDate(phone, 'Given', '2027-01-07T09:40');
-  await fill({ 'Dose, IU/kg': '22000', 'Milk withdrawal': '120', 'Meat withdrawal': '30' });
-  await press('Save');
+  await fillFields({ 'Dose, IU/kg': '22000', 'Milk withdrawal': '120', 'Meat withdrawal': '30' });
+  await pressControls('Save');
 
   expect(
     phone.selectRows('SELECT milkHours, meatDays FROM treatments WHERE givenAt = ?', [NOW]),
   ).toEqual([{ milkHours: 120, meatDays: 30 }]);
 });
 
-it('starts afresh when the open course of the drug was forgotten weeks ago', async () => {
+it('does not continue an open course whose last dose was weeks ago', async () => {
   await phone.addTreatment(
     animal,
     { givenAt: NOW - 40 * DAY_MS },
     { doseCount: 3, intervalHours: 24 },
   );
   await launchOnAnimal(phone);
-  await press('Treat', 'Drug A');
-  await fill({ 'Milk withdrawal': '72', 'Meat withdrawal': '28' });
-  await press('Save');
+  await pressControls('Treat', 'Drug A');
+  await fillFields({ 'Milk withdrawal': '72', 'Meat withdrawal': '28' });
+  await pressControls('Save');
 
   expect(phone.selectRows('SELECT courseId FROM treatments WHERE givenAt = ?', [NOW])).toEqual([
     { courseId: null },
@@ -76,17 +76,17 @@ it('starts afresh when the open course of the drug was forgotten weeks ago', asy
 it('prefills the recorded weight, not one that was typed for a later dose', async () => {
   await phone.addTreatment(animal, { weightKg: 450 });
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
 
   expectFields({ 'Weight, kg': '600' });
 });
 
 it('clears a period that was typed for a smaller extralabel dose', async () => {
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await selectOption('Drug', 'LA-200 single', /^Oxytetracycline/);
-  await fill({ 'Dose, mg/kg': '22', 'Meat withdrawal': '30' });
-  await fill({ 'Dose, mg/kg': '60' });
+  await fillFields({ 'Dose, mg/kg': '22', 'Meat withdrawal': '30' });
+  await fillFields({ 'Dose, mg/kg': '60' });
 
   expectFields({ 'Meat withdrawal': '' });
 });
@@ -100,17 +100,17 @@ describe('editing an extralabel dose', () => {
       isExtralabel: true,
     });
     await launchOnAnimal(phone);
-    await press('Edit');
+    await pressControls('Edit');
   });
 
   it('keeps its periods when only the lot number changes', async () => {
-    await fill({ 'Lot number': '4471B' });
+    await fillFields({ 'Lot number': '4471B' });
 
     expectFields({ 'Meat withdrawal': '30' });
   });
 
   it('clears its periods on a further deviation', async () => {
-    await fill({ 'Conc., IU/mL': '150000' });
+    await fillFields({ 'Conc., IU/mL': '150000' });
 
     expectFields({ 'Meat withdrawal': '' });
   });
@@ -118,9 +118,9 @@ describe('editing an extralabel dose', () => {
 
 it('asks before saving a weight that looks like pounds typed as kilograms', async () => {
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose({ 'Weight, kg': '1320' });
-  await press('Save');
+  await pressControls('Save');
 
   await expectText('Unusual weight');
 });
@@ -128,9 +128,9 @@ it('asks before saving a weight that looks like pounds typed as kilograms', asyn
 it('does not carry a steer’s milk hours to the next animal in the calculator', async () => {
   await phone.addAnimal({ tag: 'S-1', sex: 'steer' });
   await launchApp(phone);
-  await press('Calculator', /^Animal: /, /^S-1,/);
+  await pressControls('Calculator', /^Animal: /, /^S-1,/);
   await fillDose({ 'Milk withdrawal': '0' });
-  await press(/^Animal: /, /^A-101,/);
+  await pressControls(/^Animal: /, /^A-101,/);
 
   expectFields({ 'Milk withdrawal': '' });
 });

@@ -7,12 +7,12 @@ import {
   expectFields,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   launchOnAnimal,
   listLabels,
   moveClock,
-  press,
+  pressControls,
   selectOption,
   swipeFirstTask,
 } from '../../support/screenActions';
@@ -27,13 +27,13 @@ describe('a course of 3 doses, every 24 h', () => {
   beforeEach(async () => {
     await phone.addAnimal({ weightKg: 450 });
     await launchOnAnimal(phone);
-    await press('Treat');
+    await pressControls('Treat');
     await selectOption('Drug', 'Naxcel', /^Ceftiofur sodium/);
-    await press('Save');
+    await pressControls('Save');
   });
 
   it('has a task for each remaining dose', async () => {
-    await press('Back', 'Tasks');
+    await pressControls('Back', 'Tasks');
 
     expect(listLabels(/^Done: /)).toEqual([
       'Done: Dose 2 of 3 for A-101',
@@ -50,22 +50,22 @@ describe('a course of 3 doses, every 24 h', () => {
 
   it('opens the form filled in from the task', async () => {
     await moveClock(phone, DAY_MS);
-    await press('Back', 'Tasks', /^Dose 2 of 3/);
+    await pressControls('Back', 'Tasks', /^Dose 2 of 3/);
 
     expectFields({ 'Weight, kg': '450', 'Dose, mg/kg': '2.2', 'Meat withdrawal': '4' });
   });
 
   it('does not complete a dose on a bare swipe', async () => {
-    await press('Back', 'Tasks');
+    await pressControls('Back', 'Tasks');
     await swipeFirstTask();
-    await press('Cancel');
+    await pressControls('Cancel');
 
     expect(listLabels(/^Done: /)).toHaveLength(2);
   });
 
   it('runs the withdrawal from the last recorded dose once the other is skipped', async () => {
     await moveClock(phone, DAY_MS);
-    await press(
+    await pressControls(
       'Next dose',
       'Save',
       'Back',
@@ -80,13 +80,13 @@ describe('a course of 3 doses, every 24 h', () => {
   });
 
   it('can be stopped', async () => {
-    await press('Stop course', 'Stop the course');
+    await pressControls('Stop course', 'Stop the course');
 
     await expectText('Tue 12 Jan, 09:40');
   });
 
   it('ends when the animal is culled', async () => {
-    await press('Edit animal', 'Cull', 'Cull anyway', 'Back', 'Tasks');
+    await pressControls('Edit animal', 'Cull', 'Cull anyway', 'Back', 'Tasks');
 
     await expectText('Nothing to do');
   });
@@ -104,11 +104,11 @@ describe('an animal with an open case and yesterday’s dose', () => {
       givenAt: NOW - DAY_MS,
     });
     await launchApp(phone);
-    await press('Herd');
+    await pressControls('Herd');
   });
 
   it('repeats the drug on the case in four taps from the herd list', async () => {
-    await press(/^A-101,/, 'Treat', 'Oxytetracycline', 'Save');
+    await pressControls(/^A-101,/, 'Treat', 'Oxytetracycline', 'Save');
 
     expect(
       phone.selectRows('SELECT caseId, meatDays FROM treatments WHERE givenAt = ?', [NOW]),
@@ -116,7 +116,7 @@ describe('an animal with an open case and yesterday’s dose', () => {
   });
 
   it('can record a routine treatment with no case', async () => {
-    await press(/^A-101,/, 'Treat', 'Routine, no case', 'Oxytetracycline', 'Save');
+    await pressControls(/^A-101,/, 'Treat', 'Routine, no case', 'Oxytetracycline', 'Save');
 
     await expectText('Routine treatments');
   });
@@ -128,9 +128,9 @@ describe('a group treatment', () => {
     await phone.addAnimal({ tag: 'A-2', weightKg: 600 });
     await phone.addAnimal({ tag: 'A-3' });
     await launchApp(phone);
-    await press('Herd', 'More options', 'Select animals', 'Select all', 'Treat');
+    await pressControls('Herd', 'More options', 'Select animals', 'Select all', 'Treat');
     await selectOption('Drug', 'Dectomax injection', /^Doramectin/);
-    await fill({ 'Estimate for animals with no weight, kg': '450' });
+    await fillFields({ 'Estimate for animals with no weight, kg': '450' });
   });
 
   it('shows the total to draw', async () => {
@@ -138,7 +138,7 @@ describe('a group treatment', () => {
   });
 
   it('asks its question once, and doses each animal by its own weight', async () => {
-    await press('No', 'Not milked for sale', 'Save');
+    await pressControls('No', 'Not milked for sale', 'Save');
 
     expect(phone.selectRows('SELECT volumeMl FROM treatments ORDER BY rowid')).toEqual([
       { volumeMl: 10 },

@@ -8,13 +8,13 @@ import {
   expectFields,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   fillDose,
   findControl,
   launchOnAnimal,
   moveClock,
   pickDate,
-  press,
+  pressControls,
   selectOption,
 } from '../../support/screenActions';
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 async function launchOnRegimen(query: string, animalFields: Partial<Animal> = {}) {
   await phone.addAnimal({ weightKg: 600, birthDate: '2022-01-01', ...animalFields });
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await selectOption('Drug', query, /(mL|tube), |mL (injection|IV)/);
 }
 
@@ -68,15 +68,15 @@ describe('choosing a regimen by its brand', () => {
 describe('extralabel use', () => {
   it('clears the periods for a dose outside the range', async () => {
     await launchOnRegimen('LA-200 single');
-    await fill({ 'Dose, mg/kg': '30' });
+    await fillFields({ 'Dose, mg/kg': '30' });
 
     expectFields({ 'Milk withdrawal': '', 'Meat withdrawal': '' });
   });
 
   it('saves the vet’s own periods and marks the treatment', async () => {
     await launchOnRegimen('LA-200 single');
-    await fill({ 'Dose, mg/kg': '30', 'Milk withdrawal': '192', 'Meat withdrawal': '45' });
-    await press('Save');
+    await fillFields({ 'Dose, mg/kg': '30', 'Milk withdrawal': '192', 'Meat withdrawal': '45' });
+    await pressControls('Save');
 
     expect(phone.selectRows('SELECT isExtralabel, meatDays FROM treatments')).toEqual([
       { isExtralabel: 1, meatDays: 45 },
@@ -85,7 +85,7 @@ describe('extralabel use', () => {
 
   it('does not save until the class question is answered', async () => {
     await launchOnRegimen('flunixin IV');
-    await press('Save');
+    await pressControls('Save');
 
     await expectText('Answer this to check the label');
   });
@@ -96,13 +96,13 @@ describe('extralabel use', () => {
     ['Dangerous route', 'Micotil', 'IV', '60'],
   ])('records after the confirmation "%s"', async (expectedTitle, query, route, meatDays) => {
     await launchOnRegimen(query, { sex: 'steer' });
-    await press(route);
-    await fill({ 'Meat withdrawal': meatDays });
-    await press('Save');
+    await pressControls(route);
+    await fillFields({ 'Meat withdrawal': meatDays });
+    await pressControls('Save');
     await expectText(expectedTitle);
     expect(phone.selectRows('SELECT route FROM treatments')).toEqual([]);
 
-    await press('Record it anyway');
+    await pressControls('Record it anyway');
     expect(phone.selectRows('SELECT route FROM treatments')).toEqual([{ route }]);
   });
 });
@@ -124,7 +124,7 @@ describe('a label with no milk time', () => {
 
   it('keeps a female’s notice after her meat clears', async () => {
     await launchOnRegimen('Arovyn');
-    await press('No', 'Not milked for sale', 'Save');
+    await pressControls('No', 'Not milked for sale', 'Save');
     await expectNoText('Milk safe from');
     await moveClock(phone, 19 * DAY_MS);
 
@@ -134,9 +134,9 @@ describe('a label with no milk time', () => {
 
   it('drops the notice once the vet enters a time', async () => {
     await launchOnRegimen('Arovyn');
-    await press('No', 'Not milked for sale', 'Save', 'Enter a milk time');
-    await fill({ 'Milk withdrawal': '1080' });
-    await press('Save');
+    await pressControls('No', 'Not milked for sale', 'Save', 'Enter a milk time');
+    await fillFields({ 'Milk withdrawal': '1080' });
+    await pressControls('Save');
 
     await expectText('Milk safe from');
     await expectNoText(NOTICE);
@@ -146,7 +146,7 @@ describe('a label with no milk time', () => {
 describe('a dry-cow tube with a 30-day dry period and 72 hours', () => {
   beforeEach(async () => {
     await launchOnRegimen('Tomorrow');
-    await press('Yes', 'Save');
+    await pressControls('Yes', 'Save');
     await moveClock(phone, 60 * DAY_MS);
   });
 
@@ -156,23 +156,23 @@ describe('a dry-cow tube with a 30-day dry period and 72 hours', () => {
   });
 
   it('runs the hours from a back-dated calving', async () => {
-    await press('Record calving');
+    await pressControls('Record calving');
     await pickDate(phone, 'Calved', '2027-03-08T05:00');
-    await press('Save calving');
+    await pressControls('Save calving');
 
     await expectText('Thu 11 Mar, 05:00');
   });
 
   it('refuses a calving before the tube', async () => {
-    await press('Record calving');
+    await pressControls('Record calving');
     await pickDate(phone, 'Calved', '2027-01-07T05:00');
-    await press('Save calving');
+    await pressControls('Save calving');
 
     await expectText('The calving must be later than the dry-cow tube.');
   });
 
   it('stops waiting when the cow is culled', async () => {
-    await press('Edit animal', 'Cull', 'Cull anyway');
+    await pressControls('Edit animal', 'Cull', 'Cull anyway');
 
     await expectText('Culled');
     await expectNoText('DO NOT SHIP / DO NOT SELL');
@@ -183,19 +183,19 @@ describe('a free-text drug', () => {
   beforeEach(async () => {
     await phone.addAnimal();
     await launchOnAnimal(phone);
-    await press('Treat');
+    await pressControls('Treat');
   });
 
   it('starts the next drug with blank periods after "Save, add another drug"', async () => {
     await fillDose();
-    await press('Save, add another drug');
+    await pressControls('Save, add another drug');
 
     expectFields({ 'Weight, kg': '450', 'Milk withdrawal': '', 'Meat withdrawal': '' });
   });
 
   it('offers its last figures and its lot number next time', async () => {
     await fillDose({ 'Lot number': 'L77' });
-    await press('Save', 'Treat', 'Drug A');
+    await pressControls('Save', 'Treat', 'Drug A');
 
     expectFields({
       'Dose, mg/kg': '2.2',
@@ -206,8 +206,8 @@ describe('a free-text drug', () => {
   });
 
   it('shows no syringe and no split for a bottle', async () => {
-    await press('Change dose unit', 'mL per animal', 'SC');
-    await fill({ 'Dose, mL': '500' });
+    await pressControls('Change dose unit', 'mL per animal', 'SC');
+    await fillFields({ 'Dose, mL': '500' });
 
     await expectText('Give it from the bottle.');
     expect(screen.queryByLabelText(/syringe/)).toBeNull();

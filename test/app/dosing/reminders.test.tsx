@@ -9,10 +9,10 @@ import {
   emitPhoneEvent,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   fillDose,
   launchOnAnimal,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 
@@ -26,28 +26,28 @@ beforeEach(async () => {
   phone = await createFakePhone();
   await phone.addAnimal();
   await launchOnAnimal(phone);
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose({ 'Meat withdrawal': '0' });
 });
 
 describe('permission', () => {
   it('is asked at the first treatment, not before', async () => {
     expect(phone.notifier.promptCount).toBe(0);
-    await press('Save');
+    await pressControls('Save');
 
     expect(phone.notifier.promptCount).toBe(1);
   });
 
   it('when denied, shows a banner that links to the system settings', async () => {
     phone.notifier.promptAnswer = 'denied';
-    await press('Save', 'Open settings');
+    await pressControls('Save', 'Open settings');
 
     expect(phone.state.settingsOpenCount).toBe(1);
   });
 
   it('is read again on foreground', async () => {
     phone.notifier.promptAnswer = 'denied';
-    await press('Save');
+    await pressControls('Save');
     phone.notifier.permission = 'granted';
     await emitPhoneEvent(phone, 'foreground');
 
@@ -58,31 +58,31 @@ describe('permission', () => {
 
 it('keeps the treatment when scheduling fails', async () => {
   jest.spyOn(phone.notifier, 'schedule').mockRejectedValue(new Error('alarm limit'));
-  await press('Save');
+  await pressControls('Save');
 
   await expectText('Reminders couldn’t be set');
   expect(phone.selectRows('SELECT milkHours FROM treatments')).toEqual([{ milkHours: 72 }]);
 });
 
 describe('once scheduled', () => {
-  beforeEach(() => press('Save'));
+  beforeEach(() => pressControls('Save'));
 
   it('follows an edit of the treatment', async () => {
-    await press('Edit');
-    await fill({ 'Milk withdrawal': '96' });
-    await press('Save');
+    await pressControls('Edit');
+    await fillFields({ 'Milk withdrawal': '96' });
+    await pressControls('Save');
 
     expect(listPendingHours()).toEqual([94, 96]);
   });
 
   it('follows the lead time', async () => {
-    await press('Back', 'More', /^Settings/, 'Longer lead time');
+    await pressControls('Back', 'More', /^Settings/, 'Longer lead time');
 
     expect(listPendingHours()).toEqual([69, 72]);
   });
 
   it('is cancelled with the treatment', async () => {
-    await press('Edit', 'Delete treatment', 'Delete');
+    await pressControls('Edit', 'Delete treatment', 'Delete');
 
     expect(listPendingHours()).toEqual([]);
   });
@@ -96,7 +96,7 @@ describe('once scheduled', () => {
   });
 
   it('opens the animal on a tap', async () => {
-    await press('Back', 'Today');
+    await pressControls('Back', 'Today');
     await act(async () => phone.notifier.emitTap(phone.notifier.listPending()[0].text.url));
 
     await expectText('DO NOT SHIP / DO NOT SELL');

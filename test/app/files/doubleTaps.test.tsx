@@ -2,11 +2,11 @@ import { buildPickedFile } from '../../support/fakeFiles';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectNoText,
-  fill,
+  fillFields,
   fillDose,
   launchOnAnimal,
-  press,
-  pressTwice,
+  pressControls,
+  pressControlTwice,
   selectOption,
 } from '../../support/screenActions';
 
@@ -19,44 +19,44 @@ beforeEach(async () => {
 });
 
 async function prepareAnimal() {
-  await press('Back', 'Add animal');
-  await fill({ 'Ear tag': 'B-7' });
+  await pressControls('Back', 'Add animal');
+  await fillFields({ 'Ear tag': 'B-7' });
 }
 
 async function prepareTreatment() {
-  await press('Treat');
+  await pressControls('Treat');
   await fillDose();
 }
 
 async function prepareExamination() {
-  await press(/^Respiratory/, 'Examine');
-  await fill({ Temperature: '39' });
+  await pressControls(/^Respiratory/, 'Examine');
+  await fillFields({ Temperature: '39' });
 }
 
 async function prepareClosing() {
-  await press(/^Respiratory/, 'Close case', 'Recovered');
+  await pressControls(/^Respiratory/, 'Close case', 'Recovered');
   await selectOption('Final diagnosis', 'Cough');
 }
 
 async function prepareCalculator() {
-  await press('Back', 'Today', 'Calculator');
+  await pressControls('Back', 'Today', 'Calculator');
   await fillDose();
 }
 
 async function prepareTask() {
-  await press('Back', 'Tasks', 'Add task');
-  await fill({ Task: 'Call the lab' });
+  await pressControls('Back', 'Tasks', 'Add task');
+  await fillFields({ Task: 'Call the lab' });
 }
 
 async function prepareImport() {
   phone.files.pickedFile = buildPickedFile('Tag,Sex\nB-7,F');
-  await press('Back', 'More options', 'Import a herd list', 'Choose a file');
+  await pressControls('Back', 'More options', 'Import a herd list', 'Choose a file');
 }
 
 it.each([
   ['Save', 'animals', prepareAnimal],
   ['Save, add next', 'animals', prepareAnimal],
-  ['Save and examine', 'cases', () => press('New case', 'Lameness', 'Mild')],
+  ['Save and examine', 'cases', () => pressControls('New case', 'Lameness', 'Mild')],
   ['Save examination', 'examinations', prepareExamination],
   ['Close case', 'cases', prepareClosing],
   ['Save', 'treatments', prepareTreatment],
@@ -64,13 +64,13 @@ it.each([
   ['Attach to case', 'treatments', prepareCalculator],
   ['Save', 'tasks', prepareTask],
   ['Import 1 animal', 'animals', prepareImport],
-  ['Start', 'drillAttempts', () => press('Back', 'Today', 'Drill')],
+  ['Start', 'drillAttempts', () => pressControls('Back', 'Today', 'Drill')],
 ])('a double tap on "%s" writes to %s once', async (buttonName, tableName, prepareScreen) => {
   await prepareScreen();
   const statements: string[] = [];
   phone.state.interceptStatement = (sql) => void statements.push(sql);
 
-  await pressTwice(buttonName);
+  await pressControlTwice(buttonName);
 
   expect(statements.filter((sql) => sql.startsWith(`INSERT INTO ${tableName}`))).toHaveLength(1);
   await expectNoText('That didn’t work');

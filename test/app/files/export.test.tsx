@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/time';
 import { NOW } from '../../support/builders';
 import { buildPickedFile } from '../../support/fakeFiles';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
-import { expectText, launchApp, press, relaunchApp } from '../../support/screenActions';
+import { expectText, launchApp, pressControls, relaunchApp } from '../../support/screenActions';
 
 let phone: FakePhone;
 
@@ -20,27 +20,27 @@ beforeEach(async () => {
     milkHours: null,
   });
   await launchApp(phone);
-  await press('More', /^Settings/);
+  await pressControls('More', /^Settings/);
 });
 
 describe('CSV', () => {
-  beforeEach(() => press(/^Data export/));
+  beforeEach(() => pressControls(/^Data export/));
 
   it.each(['animals', 'cases', 'examinations', 'treatments'])('shares the %s', async (name) => {
-    await press(new RegExp(`^${name}`, 'i'));
+    await pressControls(new RegExp(`^${name}`, 'i'));
 
     expect(phone.files.sharedFiles[0].fileName).toBe(`penside-${name}-2027-01-08.csv`);
     expect(readSharedFile()).toMatch(/^\uFEFFTag,/);
   });
 
   it('neutralizes a formula', async () => {
-    await press(/^Animals/);
+    await pressControls(/^Animals/);
 
     expect(readSharedFile()).toContain(`"'=1+1"`);
   });
 
   it('writes a milk time that is not established as words, never as a blank', async () => {
-    await press(/^Treatments/);
+    await pressControls(/^Treatments/);
 
     expect(readSharedFile()).toMatch(
       /^B-7,.*,No milk time established,,,No milk time established,28,2027-02-05 09:40,/m,
@@ -50,7 +50,7 @@ describe('CSV', () => {
 
 describe('PDF', () => {
   it('prints the do-not-ship list in the screens’ words', async () => {
-    await press(/^Data export/, /^Do-not-ship list/, 'Share as PDF');
+    await pressControls(/^Data export/, /^Do-not-ship list/, 'Share as PDF');
 
     expect(readSharedFile()).toMatch(
       /A-101.*Milk safe from.*Mon 11 Jan 2027, 09:40.*B-7.*No milk time established/s,
@@ -60,7 +60,7 @@ describe('PDF', () => {
   it.each([/^Do-not-ship list/, /^Treatment record/])(
     'limits %s to the chosen pens',
     async (documentName) => {
-      await press(/^Data export/, documentName, 'Yard', 'Share as PDF');
+      await pressControls(/^Data export/, documentName, 'Yard', 'Share as PDF');
 
       expect(readSharedFile()).toContain('B-7');
       expect(readSharedFile()).not.toContain('A-101');
@@ -68,14 +68,14 @@ describe('PDF', () => {
   );
 
   it('prints the lot and who gave it, for the doses in the date range only', async () => {
-    await press(/^Data export/, /^Treatment record/, 'Share as PDF');
+    await pressControls(/^Data export/, /^Treatment record/, 'Share as PDF');
 
     expect(readSharedFile()).toMatch(/By JM.*Lot L77/s);
     expect(readSharedFile()).not.toContain('Old drug');
   });
 
   it('prints an animal’s whole history, with its name as plain text', async () => {
-    await press('Herd', /^A-101,/, 'Share history as PDF');
+    await pressControls('Herd', /^A-101,/, 'Share history as PDF');
 
     expect(readSharedFile()).toMatch(/&#60;b&#62;Bess.*Old drug/s);
     expect(readSharedFile()).not.toContain('<b>Bess');
@@ -83,17 +83,17 @@ describe('PDF', () => {
 });
 
 describe('backup', () => {
-  beforeEach(() => press(/^Backup and restore/, 'Make a backup'));
+  beforeEach(() => pressControls(/^Backup and restore/, 'Make a backup'));
 
   it('shows in Settings when the last one was made', async () => {
-    await press('Back');
+    await pressControls('Back');
 
     await expectText('Last made today, 09:40');
   });
 
   it('says what a restore will replace', async () => {
     phone.files.pickedFile = buildPickedFile(readSharedFile());
-    await press('Choose a backup file');
+    await pressControls('Choose a backup file');
 
     await expectText(/^It replaces what is on this phone: 2 animals, 0 cases, 3 treatments/);
   });
@@ -103,7 +103,7 @@ describe('backup', () => {
     newPhone.notifier.permission = 'granted';
     newPhone.files.pickedFile = buildPickedFile(readSharedFile());
     await relaunchApp(newPhone);
-    await press('Restore a backup', 'Choose a backup file', 'Restore');
+    await pressControls('Restore a backup', 'Choose a backup file', 'Restore');
 
     await expectText('animals must not ship');
     expect(newPhone.notifier.listPending()).toHaveLength(4);
@@ -113,7 +113,7 @@ describe('backup', () => {
     phone.files.pickedFile = buildPickedFile(
       readSharedFile().replace('"version":1', '"version":2'),
     );
-    await press('Choose a backup file');
+    await pressControls('Choose a backup file');
 
     await expectText(/made by a newer version of Penside/);
   });

@@ -7,12 +7,12 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectFields,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   listLabels,
-  press,
+  pressControls,
   relaunchApp,
-  settleScreen,
+  flushPendingUpdates,
 } from '../../support/screenActions';
 
 let phone: FakePhone;
@@ -22,11 +22,11 @@ function listTags() {
 }
 
 async function typeAndSubmit(text: string) {
-  await fill({ 'Search animals': text });
+  await fillFields({ 'Search animals': text });
   await fireEventAsync(screen.getByLabelText('Search animals'), 'submitEditing', {
     nativeEvent: { text },
   });
-  await settleScreen();
+  await flushPendingUpdates();
 }
 
 beforeEach(async () => {
@@ -52,7 +52,7 @@ beforeEach(async () => {
   await phone.addCase(culledAnimal);
   await phone.addTreatment(culledAnimal);
   await launchApp(phone);
-  await press('Herd');
+  await pressControls('Herd');
 });
 
 describe('sections', () => {
@@ -71,30 +71,30 @@ describe('sections', () => {
   });
 
   it('keeps a pen collapsed after a restart', async () => {
-    await press(/^Pen 2,/);
+    await pressControls(/^Pen 2,/);
     await relaunchApp(phone);
-    await press('Herd');
+    await pressControls('Herd');
 
     expect(listTags()).toEqual(['B-7', 'C-1']);
   });
 
   it('collapses all pens at once', async () => {
-    await press('Collapse all pens');
+    await pressControls('Collapse all pens');
 
     expect(listTags()).toEqual([]);
   });
 
   it('opens collapsed pens during a search', async () => {
-    await press('Collapse all pens');
-    await fill({ 'Search animals': 'clover' });
+    await pressControls('Collapse all pens');
+    await fillFields({ 'Search animals': 'clover' });
 
     expect(listTags()).toEqual(['A-10']);
   });
 
   it('moves an animal to its new position after its tag is edited', async () => {
-    await press(/^A-2,/, 'Edit animal');
-    await fill({ 'Ear tag': 'A-100' });
-    await press('Save', 'Back');
+    await pressControls(/^A-2,/, 'Edit animal');
+    await fillFields({ 'Ear tag': 'A-100' });
+    await pressControls('Save', 'Back');
 
     expect(listTags()).toEqual(['A-10', 'A-100', 'B-7', 'C-1']);
   });
@@ -108,20 +108,20 @@ describe('filters', () => {
     ['Healthy 2', ['A-2', 'B-7']],
     ['Culled 1', ['C-1']],
   ])('%s lists %j', async (chipName, expectedTags) => {
-    await press(chipName);
+    await pressControls(chipName);
 
     expect(listTags()).toEqual(expectedTags);
   });
 
   it('counts only the search results', async () => {
-    await fill({ 'Search animals': 'pen 2' });
+    await fillFields({ 'Search animals': 'pen 2' });
 
     expect(listLabels(/^(All|Healthy) \d/)).toEqual(['All 3', 'Healthy 1']);
   });
 
   it('says when the filter hides a match', async () => {
-    await press('Healthy 2');
-    await fill({ 'Search animals': 'clover' });
+    await pressControls('Healthy 2');
+    await fillFields({ 'Search animals': 'clover' });
 
     await expectText('The “Healthy” filter hides 1 match.');
   });
@@ -129,14 +129,14 @@ describe('filters', () => {
 
 describe('search field', () => {
   it('highlights the match', async () => {
-    await fill({ 'Search animals': 'LOV' });
+    await fillFields({ 'Search animals': 'LOV' });
 
     expect(screen.getByText('lov')).toHaveStyle({ backgroundColor: LIGHT_COLORS.highlight });
   });
 
   it('offers to add a query that has no result', async () => {
-    await fill({ 'Search animals': '4812' });
-    await press('Add as a new animal');
+    await fillFields({ 'Search animals': '4812' });
+    await pressControls('Add as a new animal');
 
     expectFields({ 'Ear tag': '4812' });
   });
@@ -148,15 +148,15 @@ describe('search field', () => {
   });
 
   it('remembers the number pad after a restart', async () => {
-    await press('Use the number pad');
+    await pressControls('Use the number pad');
     await relaunchApp(phone);
-    await press('Herd');
+    await pressControls('Herd');
 
     expect(screen.getByLabelText('Search animals')).toHaveProp('keyboardType', 'number-pad');
   });
 
   it('lists the most recent animal first in the picker', async () => {
-    await press('Today', 'New case');
+    await pressControls('Today', 'New case');
 
     expect(listTags()[0]).toBe('B-7');
   });
@@ -172,40 +172,40 @@ describe('selection', () => {
   beforeEach(() => fireEventAsync(screen.getByLabelText(/^B-7,/), 'longPress'));
 
   it('moves a whole pen', async () => {
-    await press('Select Pen 2', 'Move');
-    await fill({ 'Search or type a new pen': 'Hospital' });
-    await press('Use “Hospital”');
+    await pressControls('Select Pen 2', 'Move');
+    await fillFields({ 'Search or type a new pen': 'Hospital' });
+    await pressControls('Use “Hospital”');
 
     expect(listPens()).toEqual(['Hospital', 'Hospital', 'Hospital', 'Pen 2']);
   });
 
   it('returns each animal to its own pen on Undo', async () => {
     const expectedPens = listPens();
-    await press('Select all', 'Move', 'Unassigned', 'Undo');
+    await pressControls('Select all', 'Move', 'Unassigned', 'Undo');
 
     expect(listPens()).toEqual(expectedPens);
   });
 
   it('sets quarantine', async () => {
-    await press('Quarantine');
+    await pressControls('Quarantine');
 
     expect(listLabels(/^B-7,/)).toEqual(['B-7, Quarantine']);
   });
 
   it('lifts quarantine', async () => {
-    await press('Select all', 'More options', 'Lift quarantine');
+    await pressControls('Select all', 'More options', 'Lift quarantine');
 
     expect(phone.selectRows('SELECT id FROM animals WHERE isQuarantined')).toEqual([]);
   });
 
   it('lists every animal of a load that must not ship before culling it', async () => {
-    await press('Select all', 'More options', 'Cull');
+    await pressControls('Select all', 'More options', 'Cull');
 
     expect(screen.getAllByText(/^(A-10|C-1): Meat safe from Fri 5 Feb, 09:40/)).toHaveLength(2);
   });
 
   it('says when a search hides part of it', async () => {
-    await fill({ 'Search animals': 'clover' });
+    await fillFields({ 'Search animals': 'clover' });
 
     await expectText('1 not in this list');
   });
@@ -217,9 +217,9 @@ describe('selection', () => {
   });
 
   it('merges a pen that is renamed to another', async () => {
-    await press('Stop selecting', 'More options', 'Rename or merge a pen', /^Pen 10/);
-    await fill({ 'Pen name': 'pen 2' });
-    await press('Save');
+    await pressControls('Stop selecting', 'More options', 'Rename or merge a pen', /^Pen 10/);
+    await fillFields({ 'Pen name': 'pen 2' });
+    await pressControls('Save');
 
     expect(new Set(listPens())).toEqual(new Set(['Pen 2']));
   });

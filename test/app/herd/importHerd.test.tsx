@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildPickedFile } from '../../support/fakeFiles';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
-import { expectText, findControl, launchApp, press } from '../../support/screenActions';
+import { expectText, findControl, launchApp, pressControls } from '../../support/screenActions';
 
 let phone: FakePhone;
 
@@ -17,7 +17,7 @@ function readFixture(fileName: string) {
 
 async function previewFile(content: string | Uint8Array) {
   phone.files.pickedFile = buildPickedFile(content);
-  await press('Import a herd list', 'Choose a file');
+  await pressControls('Import a herd list', 'Choose a file');
 }
 
 describe('on a fresh install', () => {
@@ -25,14 +25,14 @@ describe('on a fresh install', () => {
 
   it('imports a clean file into the herd list', async () => {
     await previewFile(readFixture('clean.csv'));
-    await press('Import 14 animals');
+    await pressControls('Import 14 animals');
 
     await expectText(/^14 animals · 9 pens/);
   });
 
   it('adds nothing when the same file is imported again', async () => {
     await previewFile(readFixture('clean.csv'));
-    await press('Import 14 animals', 'More options');
+    await pressControls('Import 14 animals', 'More options');
     await previewFile(readFixture('clean.csv'));
 
     expect(await findControl('Import 0 animals')).toBeDisabled();
@@ -40,14 +40,14 @@ describe('on a fresh install', () => {
 
   it('does not import while a question is unanswered', async () => {
     await previewFile(readFixture('ambiguous.csv'));
-    await press('Day first');
+    await pressControls('Day first');
 
     expect(await findControl('Answer the questions first')).toBeDisabled();
   });
 
   it('applies the answers about date order and weight unit', async () => {
     await previewFile(readFixture('ambiguous.csv'));
-    await press('Day first', 'lb', 'Import 3 animals');
+    await pressControls('Day first', 'lb', 'Import 3 animals');
 
     expect(
       phone.selectRows(
@@ -64,7 +64,7 @@ describe('on a fresh install', () => {
 
   it('imports a column that the user reassigns', async () => {
     await previewFile('Tag,Sex,Called\nA-1,F,Bess');
-    await press(/^Name/, 'Called', 'Import 1 animal');
+    await pressControls(/^Name/, 'Called', 'Import 1 animal');
 
     expect(phone.selectRows('SELECT name FROM animals')).toEqual([{ name: 'Bess' }]);
   });
@@ -72,7 +72,7 @@ describe('on a fresh install', () => {
   it('refuses a file over 20 MB without reading it', async () => {
     const readBytes = jest.fn();
     phone.files.pickedFile = { name: 'large.csv', sizeBytes: 30_000_000, readBytes };
-    await press('Import a herd list', 'Choose a file');
+    await pressControls('Import a herd list', 'Choose a file');
 
     await expectText(/20 MB/);
     expect(readBytes).not.toHaveBeenCalled();
@@ -86,18 +86,18 @@ describe('with a registered animal in the file', () => {
   beforeEach(async () => {
     await phone.addAnimal({ weightKg: 500 });
     await launchApp(phone);
-    await press('Herd', 'More options');
+    await pressControls('Herd', 'More options');
     await previewFile('Tag,Sex,Pen,Weight (kg)\na-101,F,Yard,540\nB-7,F,Yard,300');
   });
 
   it('leaves it unchanged by default', async () => {
-    await press('Import 1 animal');
+    await pressControls('Import 1 animal');
 
     expect(selectRegistered()).toEqual([{ penGroup: 'Pen 3', weightKg: 500 }]);
   });
 
   it('updates its pen and weight on request', async () => {
-    await press('Update pen and weight', 'Import 2 animals');
+    await pressControls('Update pen and weight', 'Import 2 animals');
 
     expect(selectRegistered()).toEqual([{ penGroup: 'Yard', weightKg: 540 }]);
   });

@@ -7,12 +7,12 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectFields,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   launchOnAnimal,
   moveClock,
   pickDate,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 
@@ -24,15 +24,15 @@ beforeEach(async () => {
 
 async function launchOnNewAnimal() {
   await launchApp(phone);
-  await press('Herd', 'Add animal');
+  await pressControls('Herd', 'Add animal');
 }
 
 describe('tags', () => {
   it('refuses a tag that differs only in case and spacing', async () => {
     await phone.addAnimal();
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': ' a-101 ' });
-    await press('Save');
+    await fillFields({ 'Ear tag': ' a-101 ' });
+    await pressControls('Save');
 
     await expectText('Tag already registered');
   });
@@ -41,9 +41,9 @@ describe('tags', () => {
     await phone.addAnimal();
     await phone.addAnimal({ tag: 'B-7' });
     await launchOnAnimal(phone, 'B-7');
-    await press('Edit animal');
-    await fill({ 'Ear tag': 'a-101' });
-    await press('Save');
+    await pressControls('Edit animal');
+    await fillFields({ 'Ear tag': 'a-101' });
+    await pressControls('Save');
 
     await expectText('Tag already registered');
   });
@@ -51,10 +51,10 @@ describe('tags', () => {
   it('keeps tags that differ in separators or zeros apart, through "Save, add next"', async () => {
     const expectedTags = ['1-23', '12-3', '42', '0042'];
     await launchOnNewAnimal();
-    await fill({ 'Pen group': 'Pen 9' });
+    await fillFields({ 'Pen group': 'Pen 9' });
     for (const tag of expectedTags) {
-      await fill({ 'Ear tag': tag });
-      await press('Save, add next');
+      await fillFields({ 'Ear tag': tag });
+      await pressControls('Save, add next');
     }
 
     expect(phone.selectRows('SELECT tag, penGroup FROM animals ORDER BY rowid')).toEqual(
@@ -65,8 +65,8 @@ describe('tags', () => {
   it('links to the culled animal that holds a tag', async () => {
     await phone.addAnimal({ tag: '811', disposition: 'culled' });
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': '811' });
-    await press('Save', 'Open the culled 811 to change its tag');
+    await fillFields({ 'Ear tag': '811' });
+    await pressControls('Save', 'Open the culled 811 to change its tag');
 
     await expectText('Return to the herd');
   });
@@ -74,8 +74,8 @@ describe('tags', () => {
   it('refuses a registered EID', async () => {
     await phone.addAnimal({ eid: '982000123457788' });
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'B-7', EID: 'LA 982 000123457788' });
-    await press('Save');
+    await fillFields({ 'Ear tag': 'B-7', EID: 'LA 982 000123457788' });
+    await pressControls('Save');
 
     await expectText('EID already registered');
   });
@@ -84,8 +84,8 @@ describe('tags', () => {
 describe('fields', () => {
   it('stores an empty form as Unassigned, with no weight and no score', async () => {
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101' });
-    await press('Save');
+    await fillFields({ 'Ear tag': 'A-101' });
+    await pressControls('Save');
 
     expect(phone.selectRows('SELECT penGroup, weightKg, bcs FROM animals')).toEqual([
       { penGroup: 'Unassigned', weightKg: null, bcs: null },
@@ -95,11 +95,11 @@ describe('fields', () => {
   it('joins the existing pen when its name is typed in another case', async () => {
     await phone.addAnimal();
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'B-7' });
-    await press('Other pen');
-    await fill({ 'Search or type a new pen': 'pen  3' });
+    await fillFields({ 'Ear tag': 'B-7' });
+    await pressControls('Other pen');
+    await fillFields({ 'Search or type a new pen': 'pen  3' });
     await fireEventAsync(screen.getByLabelText('Search or type a new pen'), 'submitEditing');
-    await press('Save');
+    await pressControls('Save');
 
     expect(phone.selectRows('SELECT DISTINCT penGroup FROM animals')).toEqual([
       { penGroup: 'Pen 3' },
@@ -108,9 +108,9 @@ describe('fields', () => {
 
   it('stores the score that the slider is moved to', async () => {
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101' });
+    await fillFields({ 'Ear tag': 'A-101' });
     await fireEventAsync(screen.getByLabelText('Body condition score'), 'valueChange', 3.25);
-    await press('Save');
+    await pressControls('Save');
 
     expect(phone.selectRows('SELECT bcs FROM animals')).toEqual([{ bcs: 3.25 }]);
   });
@@ -121,32 +121,32 @@ describe('fields', () => {
     ['4d', 'Enter a number'],
   ])('refuses the weight %s', async (weight, expectedError) => {
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101', Weight: weight });
-    await press('Save');
+    await fillFields({ 'Ear tag': 'A-101', Weight: weight });
+    await pressControls('Save');
 
     await expectText(expectedError);
   });
 
   it('shows a weight in the other unit', async () => {
     await launchOnNewAnimal();
-    await fill({ Weight: '1400' });
+    await fillFields({ Weight: '1400' });
 
     await expectText('= 3086.5 lb');
   });
 
   it('refuses a birth date in the future', async () => {
     await launchOnNewAnimal();
-    await press('Enter birth date');
+    await pressControls('Enter birth date');
     await pickDate(phone, 'Birth date', '2027-01-09T00:00');
-    await press('Save');
+    await pressControls('Save');
 
     await expectText('This can’t be in the future');
   });
 
   it('lets an approximate age grow from the day it was entered', async () => {
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101', 'Approximate age': '10' });
-    await press('Save', /^A-101,/);
+    await fillFields({ 'Ear tag': 'A-101', 'Approximate age': '10' });
+    await pressControls('Save', /^A-101,/);
     await moveClock(phone, 95 * DAY_MS);
 
     await expectText(/about 13 mo/);
@@ -166,17 +166,17 @@ describe('fields', () => {
       at: NOW - DAY_MS,
     });
     await launchOnAnimal(phone);
-    await press('Edit animal');
-    await fill({ Weight: '540' });
-    await press('Save');
+    await pressControls('Edit animal');
+    await fillFields({ Weight: '540' });
+    await pressControls('Save');
 
     await expectText('540 kg');
   });
 
   it('keeps the edits when the user declines to discard them', async () => {
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101' });
-    await press('Back', 'Keep editing');
+    await fillFields({ 'Ear tag': 'A-101' });
+    await pressControls('Back', 'Keep editing');
 
     expectFields({ 'Ear tag': 'A-101' });
   });
@@ -187,7 +187,7 @@ describe('photos', () => {
     const { photoStore } = phone.services;
     await phone.addAnimal({ photoFileName: await photoStore.savePhoto('file:///old.jpg') });
     await launchOnAnimal(phone);
-    await press('Edit animal', 'Change photo', 'Choose from library', 'Save');
+    await pressControls('Edit animal', 'Change photo', 'Choose from library', 'Save');
 
     const [{ photoFileName }] = phone.selectRows<{ photoFileName: string }>(
       'SELECT photoFileName FROM animals',
@@ -199,17 +199,17 @@ describe('photos', () => {
   it('offers the system settings when the camera is denied', async () => {
     phone.state.photoResult = { status: 'denied' };
     await launchOnNewAnimal();
-    await press('Add photo', 'Take a photo', 'Open settings');
+    await pressControls('Add photo', 'Take a photo', 'Open settings');
 
     expect(phone.state.settingsOpenCount).toBe(1);
   });
 
-  it('restores the form and the photo after the app is killed behind the camera', async () => {
+  it('restores the form and the photo after the app is terminated while the camera is open', async () => {
     phone.state.photoResult = new Promise(() => undefined);
     phone.state.pendingPhotoUri = 'file:///cache/pending.jpg';
     await launchOnNewAnimal();
-    await fill({ 'Ear tag': 'A-101' });
-    await press('Add photo', 'Take a photo');
+    await fillFields({ 'Ear tag': 'A-101' });
+    await pressControls('Add photo', 'Take a photo');
     await relaunchApp(phone);
 
     expect(await screen.findByLabelText('Change photo')).toBeOnTheScreen();

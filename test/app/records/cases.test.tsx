@@ -7,11 +7,11 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   closeOpenCase,
   expectText,
-  fill,
+  fillFields,
   launchOnAnimal,
   listLabels,
   pickDate,
-  press,
+  pressControls,
 } from '../../support/screenActions';
 
 let phone: FakePhone;
@@ -22,26 +22,26 @@ beforeEach(async () => {
 
 async function launchOnCase() {
   await launchOnAnimal(phone);
-  await press(/^Respiratory/);
+  await pressControls(/^Respiratory/);
 }
 
 describe('case form', () => {
   beforeEach(async () => {
     await phone.addAnimal();
     await launchOnAnimal(phone);
-    await press('New case');
+    await pressControls('New case');
   });
 
   it('opens the first examination on save', async () => {
-    await press('Lameness', 'Mild', 'Save and examine');
+    await pressControls('Lameness', 'Mild', 'Save and examine');
 
     await expectText('Save examination');
   });
 
   it('stores the chosen signs and the typed ones, for the system Other', async () => {
-    await press('Other', 'Cloudy eye', 'Severe');
-    await fill({ 'Other signs': 'Squinting, ulcer 0,5 cm' });
-    await press('Save and examine');
+    await pressControls('Other', 'Cloudy eye', 'Severe');
+    await fillFields({ 'Other signs': 'Squinting, ulcer 0,5 cm' });
+    await pressControls('Save and examine');
 
     expect(phone.selectRows('SELECT bodySystem, signs FROM cases')).toEqual([
       { bodySystem: 'other', signs: '["Cloudy eye","Squinting","ulcer 0,5 cm"]' },
@@ -49,9 +49,9 @@ describe('case form', () => {
   });
 
   it('refuses a presentation date in the future', async () => {
-    await press('Lameness', 'Mild');
+    await pressControls('Lameness', 'Mild');
     await pickDate(phone, 'Presented', '2027-01-09T08:00');
-    await press('Save and examine');
+    await pressControls('Save and examine');
 
     await expectText('This can’t be in the future');
   });
@@ -64,17 +64,17 @@ describe('an open case', () => {
   });
 
   it('can be back-dated', async () => {
-    await press('More options', 'Edit case');
+    await pressControls('More options', 'Edit case');
     await pickDate(phone, 'Presented', '2027-01-05T23:30');
-    await press('Save');
+    await pressControls('Save');
 
     await expectText('Presented Tue 5 Jan');
   });
 
   it('refuses an impossible vital', async () => {
-    await press('Examine');
-    await fill({ Temperature: '385' });
-    await press('Save examination');
+    await pressControls('Examine');
+    await fillFields({ Temperature: '385' });
+    await pressControls('Save examination');
 
     await expectText('Must be 25.0–45.0 °C');
   });
@@ -83,30 +83,30 @@ describe('an open case', () => {
     ['Temperature', '39,6', 'High'],
     ['Heart rate', '47', 'Low'],
   ])('flags %s %s as %s', async (label, text, expectedFlag) => {
-    await press('Examine');
-    await fill({ [label]: text });
+    await pressControls('Examine');
+    await fillFields({ [label]: text });
 
     await expectText(expectedFlag);
   });
 
   it('refuses an examination in the future', async () => {
-    await press('Examine');
+    await pressControls('Examine');
     await pickDate(phone, 'Examined', '2027-01-08T10:00');
-    await press('Save examination');
+    await pressControls('Save examination');
 
     await expectText('This can’t be in the future');
   });
 
   it('keeps the diagnosis as a draft after closing and reopening', async () => {
     await closeOpenCase('Foot rot');
-    await press('Reopen', 'Close case');
+    await pressControls('Reopen', 'Close case');
 
     expect(screen.getByLabelText('Final diagnosis: Foot rot')).toBeOnTheScreen();
   });
 
   it('returns the animal to the herd when a case closed as died is reopened', async () => {
     await closeOpenCase('Foot rot', 'Died');
-    await press('Reopen', 'Reopen the case');
+    await pressControls('Reopen', 'Reopen the case');
 
     expect(phone.selectRows('SELECT disposition FROM animals')).toEqual([
       { disposition: 'inHerd' },
@@ -115,7 +115,7 @@ describe('an open case', () => {
 
   it('links to the monograph of its diagnosis once closed', async () => {
     await closeOpenCase('Foot rot');
-    await press('Read monograph');
+    await pressControls('Read monograph');
 
     await expectText('Sudden lameness, usually in one foot');
   });
@@ -130,16 +130,16 @@ describe('a case with two examinations', () => {
   });
 
   it('compares each field with the last examination that has it', async () => {
-    await press('Re-examine');
-    await fill({ Temperature: '39', 'Heart rate': '96' });
+    await pressControls('Re-examine');
+    await fillFields({ Temperature: '39', 'Heart rate': '96' });
 
     expect(listLabels(/^(Up|Down): /)).toEqual(['Down: −1.0', 'Up: +4']);
   });
 
   it('edits an examination', async () => {
-    await press(/^Yesterday/);
-    await fill({ Temperature: '39.8' });
-    await press('Save examination');
+    await pressControls(/^Yesterday/);
+    await fillFields({ Temperature: '39.8' });
+    await pressControls('Save examination');
 
     expect(phone.selectRows('SELECT tempC FROM examinations ORDER BY at')).toEqual([
       { tempC: 40.5 },
@@ -148,7 +148,7 @@ describe('a case with two examinations', () => {
   });
 
   it('deletes an examination', async () => {
-    await press(/^Yesterday/, 'Delete examination', 'Delete');
+    await pressControls(/^Yesterday/, 'Delete examination', 'Delete');
 
     expect(phone.selectRows('SELECT tempC FROM examinations')).toEqual([{ tempC: 40.5 }]);
   });

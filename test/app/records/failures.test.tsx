@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
-import { expectFields, expectText, fill, launchApp, press } from '../../support/screenActions';
+import {
+  expectFields,
+  expectText,
+  fillFields,
+  launchApp,
+  pressControls,
+} from '../../support/screenActions';
 
 let phone: FakePhone;
 
@@ -37,7 +43,7 @@ describe('the failure screen', () => {
     failStatements(/user_version/);
     await launchApp(phone);
     stopFailing();
-    await press('Retry', 'Herd');
+    await pressControls('Retry', 'Herd');
 
     await expectText('A-101');
   });
@@ -48,34 +54,34 @@ describe('the failure screen', () => {
       throw new Error('render failure');
     });
     await launchApp(phone);
-    await press('Herd');
+    await pressControls('Herd');
     await expectText('Penside hit a problem');
 
     getUri.mockRestore();
-    await press('Retry', 'Herd');
+    await pressControls('Retry', 'Herd');
     await expectText('A-101');
   });
 });
 
 it('keeps the form and says so when a save fails', async () => {
   await launchApp(phone);
-  await press('Add animal');
-  await fill({ 'Ear tag': 'A-101' });
+  await pressControls('Add animal');
+  await fillFields({ 'Ear tag': 'A-101' });
   failStatements(/INSERT/);
-  await press('Save');
+  await pressControls('Save');
   await expectText(/^Nothing was saved or changed/);
 
-  await press('OK');
+  await pressControls('OK');
   expectFields({ 'Ear tag': 'A-101' });
 });
 
 it('offers Retry when a screen cannot read its records', async () => {
   await phone.addAnimal();
-  failStatements(/animalChanges/);
+  failStatements(/FROM animalChanges/);
   await launchApp(phone);
-  await press('Herd');
+  await pressControls('Herd');
   stopFailing();
-  await press('Retry');
+  await pressControls('Retry');
 
   expect(screen.getByText('A-101')).toBeOnTheScreen();
 });

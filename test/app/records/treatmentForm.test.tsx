@@ -6,13 +6,13 @@ import { NOW } from '../../support/builders';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectText,
-  fill,
+  fillFields,
   fillDose,
   findControl,
   launchApp,
   launchOnAnimal,
   pickDate,
-  press,
+  pressControls,
 } from '../../support/screenActions';
 
 let phone: FakePhone;
@@ -25,7 +25,7 @@ describe('treatment form', () => {
   beforeEach(async () => {
     await phone.addAnimal({ weightKg: 640, createdAt: NOW - 31 * DAY_MS });
     await launchOnAnimal(phone);
-    await press('Treat');
+    await pressControls('Treat');
   });
 
   it('warns that the prefilled weight is over 30 days old', async () => {
@@ -39,7 +39,7 @@ describe('treatment form', () => {
   });
 
   it('shows the meat-safe time as it is typed', async () => {
-    await fill({ 'Meat withdrawal': '4' });
+    await fillFields({ 'Meat withdrawal': '4' });
 
     await expectText('Tue 12 Jan, 09:40');
   });
@@ -55,7 +55,7 @@ describe('treatment form', () => {
     ],
   ])('refuses %j', async (overrides, expectedError) => {
     await fillDose(overrides);
-    await press('Save');
+    await pressControls('Save');
 
     await expectText(expectedError);
     expect(phone.selectRows('SELECT id FROM treatments')).toEqual([]);
@@ -64,14 +64,14 @@ describe('treatment form', () => {
   it('refuses a dose in the future', async () => {
     await fillDose();
     await pickDate(phone, 'Given', '2027-01-08T09:41');
-    await press('Save');
+    await pressControls('Save');
 
     await expectText('This can’t be in the future');
   });
 
   it('confirms a save with a haptic', async () => {
     await fillDose();
-    await press('Save');
+    await pressControls('Save');
 
     expect(phone.state.hapticKinds.at(-1)).toBe('success');
   });
@@ -80,9 +80,9 @@ describe('treatment form', () => {
 it('moves the clearing time when a treatment is back-dated', async () => {
   await phone.addTreatment(await phone.addAnimal());
   await launchOnAnimal(phone);
-  await press('Edit');
+  await pressControls('Edit');
   await pickDate(phone, 'Given', '2027-01-07T08:15');
-  await press('Save');
+  await pressControls('Save');
 
   await expectText('Sun 10 Jan, 08:15');
 });
@@ -91,7 +91,7 @@ describe('calculator', () => {
   it('disables Attach to case while no case is open', async () => {
     await phone.addAnimal();
     await launchApp(phone);
-    await press('Calculator');
+    await pressControls('Calculator');
 
     expect(await findControl('Attach to case')).toBeDisabled();
   });
@@ -102,9 +102,9 @@ describe('calculator', () => {
       await phone.addAnimal({ tag: 'B-7', weightKg: 700 }),
     );
     await launchApp(phone);
-    await press('Calculator');
+    await pressControls('Calculator');
     await fillDose();
-    await press('Attach to case', /^B-7,/);
+    await pressControls('Attach to case', /^B-7,/);
 
     await expectText('Attached to the case of B-7');
     expect(phone.selectRows('SELECT caseId, weightKg FROM treatments')).toEqual([

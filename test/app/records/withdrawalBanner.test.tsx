@@ -12,7 +12,7 @@ import {
   launchOnAnimal,
   listLabels,
   moveClock,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 
@@ -52,7 +52,7 @@ describe('the clock', () => {
   it('brings the withdrawal back on foreground after the clock is set back', async () => {
     await moveClock(phone, 30 * DAY_MS);
     await relaunchApp(phone);
-    await press('Herd');
+    await pressControls('Herd');
     phone.clock.moveBy(-29 * DAY_MS);
     await emitPhoneEvent(phone, 'foreground');
 
@@ -62,28 +62,28 @@ describe('the clock', () => {
 
 describe('culling', () => {
   it('confirms with the meat-safe time', async () => {
-    await press('Edit animal', 'Cull');
+    await pressControls('Edit animal', 'Cull');
 
     await expectText(/^A-101: Meat safe from Fri 5 Feb, 09:41/);
   });
 
   it('keeps the banner', async () => {
-    await press('Edit animal', 'Cull', 'Cull anyway');
+    await pressControls('Edit animal', 'Cull', 'Cull anyway');
 
     await expectText('Culled');
     await expectText(BANNER);
   });
 
   it('can be undone later', async () => {
-    await press('Edit animal', 'Cull', 'Cull anyway', 'Return to the herd');
+    await pressControls('Edit animal', 'Cull', 'Cull anyway', 'Return to the herd');
 
     await expectText('Under treatment');
   });
 
   it('follows closing a case as culled, through the same check', async () => {
-    await press(/^Respiratory/);
+    await pressControls(/^Respiratory/);
     await closeOpenCase('Foot rot', 'Culled');
-    await press('Cull anyway');
+    await pressControls('Cull anyway');
 
     expect(phone.selectRows('SELECT disposition FROM animals')).toEqual([
       { disposition: 'culled' },
@@ -93,9 +93,9 @@ describe('culling', () => {
 
 describe('an animal that died', () => {
   beforeEach(async () => {
-    await press(/^Respiratory/);
+    await pressControls(/^Respiratory/);
     await closeOpenCase('Foot rot', 'Died');
-    await press('Record the death');
+    await pressControls('Record the death');
   });
 
   it('reads "Died: not for food" and never "safe"', async () => {
@@ -104,7 +104,7 @@ describe('an animal that died', () => {
   });
 
   it('leaves the withdrawal lists', async () => {
-    await press('Back', 'Back', 'Today');
+    await pressControls('Back', 'Back', 'Today');
 
     await expectText('No active withdrawals');
   });
@@ -116,19 +116,19 @@ describe('deleting', () => {
     ['a case', [/^Respiratory/, 'More options', 'Delete case']],
     ['a treatment', [/^Respiratory/, 'Edit', 'Delete treatment']],
   ])('%s names the active withdrawal', async (_record, controlNames) => {
-    await press(...controlNames);
+    await pressControls(...controlNames);
 
     await expectText('Meat safe from Fri 5 Feb, 09:41');
   });
 
   it('an animal says what goes with it', async () => {
-    await press('Edit animal', 'Delete');
+    await pressControls('Edit animal', 'Delete');
 
     await expectText('This also deletes 1 case and 1 treatment. It can’t be undone.');
   });
 
   it('an animal offers Cull instead', async () => {
-    await press('Edit animal', 'Delete', 'Cull instead', 'Cull anyway');
+    await pressControls('Edit animal', 'Delete', 'Cull instead', 'Cull anyway');
 
     expect(phone.selectRows('SELECT id, disposition FROM animals')).toEqual([
       { id: animal.id, disposition: 'culled' },
@@ -136,14 +136,14 @@ describe('deleting', () => {
   });
 
   it('an animal deletes its cases and treatments', async () => {
-    await press('Edit animal', 'Delete', 'Delete animal');
+    await pressControls('Edit animal', 'Delete', 'Delete animal');
 
     await expectText('No animals yet');
     expect(phone.selectRows('SELECT id FROM cases UNION SELECT id FROM treatments')).toEqual([]);
   });
 
   it('a treatment removes its withdrawal', async () => {
-    await press(/^Respiratory/, 'Edit', 'Delete treatment', 'Delete');
+    await pressControls(/^Respiratory/, 'Edit', 'Delete treatment', 'Delete');
 
     await expectText('Nothing given yet.');
     await expectNoText(BANNER);

@@ -8,10 +8,10 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   emitPhoneEvent,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   moveClock,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 import { startTestApi, type TestApi } from '../../support/testApi';
@@ -40,69 +40,69 @@ beforeEach(async () => {
 
 describe('the first attempt of the day', () => {
   beforeEach(async () => {
-    await press('Drill', 'Start');
+    await pressControls('Drill', 'Start');
     await expectText(/^It is public/);
-    await fill({ Nickname: 'Chute9' });
-    await press('Save and start');
+    await fillFields({ Nickname: 'Chute9' });
+    await pressControls('Save and start');
   });
 
   it('scores 240 for twelve instant right answers, and marks the user’s row', async () => {
     for (const question of questions)
-      await press(getRightOption(question), /^(Next|See my score)$/);
+      await pressControls(getRightOption(question), /^(Next|See my score)$/);
     await expectText('240 of 240 points');
 
-    await press('Leaderboard');
+    await pressControls('Leaderboard');
     await expectText('Chute9 (you)');
   });
 
   it('gives 10 points plus a third of the remaining seconds', async () => {
     await moveClock(phone, 10 * SECOND_MS);
-    await press(getRightOption(questions[0]));
+    await pressControls(getRightOption(questions[0]));
 
     await expectText('16 pts');
   });
 
-  it('runs out of time while the app is in the background', async () => {
+  it('times out while the app is in the background', async () => {
     await moveClock(phone, 45 * SECOND_MS);
-    await press('Next');
+    await pressControls('Next');
 
     await expectText('Question 2 of 12');
     await expectText('0 pts');
   });
 
   it('links a reviewed question to its monograph', async () => {
-    await press('End the drill', 'End it', 'Read monograph');
+    await pressControls('End the drill', 'End it', 'Read monograph');
 
     await expectText('Differentials');
   });
 
   it('counts with its points when the app is killed, so the next attempt is practice', async () => {
-    await press(getRightOption(questions[0]));
+    await pressControls(getRightOption(questions[0]));
     await relaunchApp(phone);
-    await press('Drill');
+    await pressControls('Drill');
 
     await expectText('Practice');
     await waitForServerScores([20]);
   });
 
   it('is the only one that is sent', async () => {
-    await press('End the drill', 'End it');
+    await pressControls('End the drill', 'End it');
     await waitForServerScores([0]);
-    await press('Back', 'Start', getRightOption(questions[0]), 'End the drill', 'End it');
+    await pressControls('Back', 'Start', getRightOption(questions[0]), 'End the drill', 'End it');
 
     expect(api.receivedText.match(/POST \/drill\/results/g)).toHaveLength(1);
   });
 
   it('keeps its deck’s date across midnight UTC', async () => {
     await moveClock(phone, 9 * HOUR_MS);
-    await press('End the drill', 'End it');
+    await pressControls('End the drill', 'End it');
 
     await waitFor(() => expect(api.receivedText).toContain('{"date":"2027-01-08","score":0'));
   });
 
   it('shows the personal best offline, and is sent on reconnect', async () => {
     await api.setFault('offline');
-    await press(getRightOption(questions[0]), 'End the drill', 'End it', 'Leaderboard');
+    await pressControls(getRightOption(questions[0]), 'End the drill', 'End it', 'Leaderboard');
     await expectText('20 of 240');
 
     await api.setFault('none');
@@ -113,7 +113,7 @@ describe('the first attempt of the day', () => {
   it('counts a 409 as sent', async () => {
     api.interceptRequest = (_request, reply) =>
       reply.code(409).send({ code: 'conflict', message: 'repeat' });
-    await press('End the drill', 'End it');
+    await pressControls('End the drill', 'End it');
 
     await waitFor(() =>
       expect(phone.selectRows('SELECT status FROM drillAttempts')).toEqual([
@@ -126,7 +126,7 @@ describe('the first attempt of the day', () => {
     jest
       .spyOn(phone.services.secureStore, 'getItem')
       .mockRejectedValue(new Error('cannot decrypt'));
-    await press('End the drill', 'End it');
+    await pressControls('End the drill', 'End it');
 
     await waitForServerScores([0]);
   });
@@ -136,7 +136,7 @@ it.each(['offline', 'error', 'malformed', 'delay'] as const)(
   'offers the fallback deck and no leaderboard when the fault is %s',
   async (fault) => {
     await api.setFault(fault);
-    await press('Drill');
+    await pressControls('Drill');
     if (fault === 'delay') await moveClock(phone, REQUEST_TIMEOUT_MS);
 
     await expectText('Offline deck, not ranked');
@@ -146,9 +146,9 @@ it.each(['offline', 'error', 'malformed', 'delay'] as const)(
 
 it('keeps the ranked attempt after playing the fallback deck', async () => {
   await api.setFault('offline');
-  await press('Drill', 'Start', 'End the drill', 'End it', 'Back');
+  await pressControls('Drill', 'Start', 'End the drill', 'End it', 'Back');
   await api.setFault('none');
-  await press('Try today’s deck again');
+  await pressControls('Try today’s deck again');
 
   await expectText('Ranked');
 });

@@ -10,11 +10,11 @@ import {
   expectFields,
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   findControl,
   launchApp,
   moveClock,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 import { startTestApi, type TestApi } from '../../support/testApi';
@@ -28,7 +28,7 @@ beforeEach(async () => {
 describe('on a first launch with no connection', () => {
   beforeEach(async () => {
     await launchApp(phone);
-    await press('Reference');
+    await pressControls('Reference');
   });
 
   it.each([
@@ -36,38 +36,38 @@ describe('on a first launch with no connection', () => {
     ['swelling claws', 'Foot rot'],
     ['draxxin', 'Tulathromycin'],
   ])('finds %s', async (query, expectedTitle) => {
-    await fill({ 'Search the reference': query });
+    await fillFields({ 'Search the reference': query });
 
     await expectText(expectedTitle);
   });
 
   it('links a differential to its monograph', async () => {
-    await press(/^Lameness/, /^Foot rot/, 'Sole ulcer');
+    await pressControls(/^Lameness/, /^Foot rot/, 'Sole ulcer');
 
     await expectNoText('Sudden lameness, usually in one foot');
     await expectText('Sole ulcer');
   });
 
   it('opens the calculator filled in from a treatment', async () => {
-    await press(/^Lameness/, /^Foot rot/, 'Calculate ceftiofur hydrochloride');
+    await pressControls(/^Lameness/, /^Foot rot/, 'Calculate ceftiofur hydrochloride');
 
     expectFields({ 'Dose, mg/kg': '2.2', 'Conc., mg/mL': '50' });
   });
 
   it('remembers a checked prevention item', async () => {
-    await press(/^Lameness/, /^Foot rot/, 'Scrape alleys often', 'Back', /^Foot rot/);
+    await pressControls(/^Lameness/, /^Foot rot/, 'Scrape alleys often', 'Back', /^Foot rot/);
 
     expect(await findControl('Scrape alleys often')).toBeChecked();
   });
 
   it('never shows an unstated period as 0 on a drug’s page', async () => {
-    await press(/^Drugs/, /^Amprolium/);
+    await pressControls(/^Drugs/, /^Amprolium/);
 
     await expectText('No time established');
   });
 
   it('reaches the quarter points of the scoring guide from the animal form', async () => {
-    await press('Today', 'Add animal', 'Scoring guide', '2');
+    await pressControls('Today', 'Add animal', 'Scoring guide', '2');
 
     await expectText(/^2.75 /);
   });
@@ -102,20 +102,20 @@ describe('after a refresh with a note and a corrected meat period', () => {
       givenAt: NOW - DAY_MS,
     });
     await launchApp(phone);
-    await press('Reference');
+    await pressControls('Reference');
     await expectText('1 new');
   });
 
   it('shows the note on its monograph, which marks it as read', async () => {
-    await press(/^Lameness/, /^Foot rot/);
+    await pressControls(/^Lameness/, /^Foot rot/);
     await expectText(note.text);
 
-    await press('Back', 'Back');
+    await pressControls('Back', 'Back');
     await expectNoText('1 new');
   });
 
   it('gives a repeat dose the corrected period, and leaves the recorded dose as it was', async () => {
-    await press('Herd', /^A-101,/, 'Repeat', 'Save');
+    await pressControls('Herd', /^A-101,/, 'Repeat', 'Save');
 
     expect(phone.selectRows('SELECT meatDays FROM treatments ORDER BY givenAt')).toEqual([
       { meatDays: 4 },
@@ -128,7 +128,7 @@ describe('after a refresh with a note and a corrected meat period', () => {
     async (fault) => {
       await api.setFault(fault);
       await relaunchApp(phone);
-      await press('Reference', /^Protocol notes/);
+      await pressControls('Reference', /^Protocol notes/);
       await moveClock(phone, REQUEST_TIMEOUT_MS);
 
       await expectText(note.text);

@@ -5,10 +5,10 @@ import {
   closeOpenCase,
   emitPhoneEvent,
   expectText,
-  fill,
+  fillFields,
   fillDose,
   launchOnAnimal,
-  press,
+  pressControls,
   relaunchApp,
   selectOption,
 } from '../../support/screenActions';
@@ -45,15 +45,15 @@ beforeEach(async () => {
   });
   await phone.addCase(animal, { id: `${MARKER}-case`, signs: [`${MARKER}sign`] });
   await launchOnAnimal(phone, animal.tag);
-  await press(/^Respiratory/);
+  await pressControls(/^Respiratory/);
 });
 
 it('sends no byte of the tag, name, pen, notes, drug, typed diagnosis or deviceKey', async () => {
-  await press('Examine');
-  await fill({ Notes: `${MARKER} notes` });
-  await press('Save examination', 'Add treatment');
+  await pressControls('Examine');
+  await fillFields({ Notes: `${MARKER} notes` });
+  await pressControls('Save examination', 'Add treatment');
   await fillDose({ 'Lot number': `${MARKER}lot`, 'Given by': `${MARKER}vet` });
-  await press('Save');
+  await pressControls('Save');
   await closeOpenCase(`cough, ${MARKER} Hill Farm 1042`);
   await waitForSentReport();
 
@@ -70,7 +70,7 @@ it('keeps a typed diagnosis in the case', async () => {
 });
 
 it('shows the four values before closing', async () => {
-  await press('Close case');
+  await pressControls('Close case');
   await selectOption('Final diagnosis', 'shipping fever');
 
   expect(screen.getAllByText(/^(Tulare County|Pneumonia \(BRD\)|2027-W01|Moderate)$/)).toHaveLength(
@@ -81,7 +81,7 @@ it('shows the four values before closing', async () => {
 it('says that a reopened case is not reported again', async () => {
   await closeOpenCase();
   await waitForSentReport();
-  await press('Reopen', 'Close case');
+  await pressControls('Reopen', 'Close case');
 
   await expectText(/has been reported before/);
 });
@@ -107,14 +107,14 @@ describe('a report that was queued offline', () => {
   });
 
   it('is deleted and counted when contribution is switched off', async () => {
-    await press('Back', 'Back', 'More', /^Signal board/, 'Contribute my closed cases');
+    await pressControls('Back', 'Back', 'More', /^Signal board/, 'Contribute my closed cases');
 
     await expectText('Contribution is off. 1 unsent report deleted.');
     expect(phone.selectRows('SELECT * FROM signalReports')).toEqual([]);
   });
 
   it('can be removed under "What I’ve shared"', async () => {
-    await press(
+    await pressControls(
       'Back',
       'Back',
       'More',

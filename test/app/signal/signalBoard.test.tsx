@@ -8,10 +8,10 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectNoText,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   moveClock,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 import { startTestApi, type TestApi } from '../../support/testApi';
@@ -20,7 +20,7 @@ let phone: FakePhone;
 let api: TestApi;
 
 async function openBoard() {
-  await press('More', /^Signal board/);
+  await pressControls('More', /^Signal board/);
 }
 
 beforeEach(async () => {
@@ -65,7 +65,7 @@ describe('once loaded', () => {
 
   it('sends the district only once My district is opened', async () => {
     expect(api.receivedText).not.toContain('Tulare');
-    await press('My district');
+    await pressControls('My district');
 
     await waitFor(() => expect(api.receivedText).toContain('/signal/board?district=Tulare+County'));
   });
@@ -86,40 +86,40 @@ describe('once loaded', () => {
 
   it('does not show the cache of all districts as My district', async () => {
     await api.setFault('offline');
-    await press('My district');
+    await pressControls('My district');
 
     await expectText('Nothing to show yet');
   });
 
   it('shows the sums and the last full week on the detail screen', async () => {
-    await press(/^Pneumonia \(BRD\)/);
+    await pressControls(/^Pneumonia \(BRD\)/);
 
     await expectText(/^The three weeks before averaged [\d.]+\. The last full week was rising\./);
   });
 
   it('shows the severity mix for all districts', async () => {
-    await press(/^Pneumonia \(BRD\)/);
+    await pressControls(/^Pneumonia \(BRD\)/);
 
     await expectText('Severity, eight weeks');
   });
 
   it('shows no severity mix for one district', async () => {
-    await press('My district', /^Pneumonia \(BRD\)/);
+    await pressControls('My district', /^Pneumonia \(BRD\)/);
 
     await expectText('Read monograph');
     await expectNoText('Severity, eight weeks');
   });
 
   it('puts rising diagnoses on Today', async () => {
-    await press('Today');
+    await pressControls('Today');
 
     await expectText('Rising on the signal board');
   });
 
   it('refuses a district that looks like a phone number', async () => {
-    await press('Contribute my closed cases');
-    await fill({ District: 'Call 5551234567' });
-    await press('Start contributing');
+    await pressControls('Contribute my closed cases');
+    await fillFields({ District: 'Call 5551234567' });
+    await pressControls('Start contributing');
 
     await expectText(/looks like a phone number/);
   });

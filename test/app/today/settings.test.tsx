@@ -6,10 +6,10 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   expectFields,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   launchOnAnimal,
-  press,
+  pressControls,
   relaunchApp,
 } from '../../support/screenActions';
 
@@ -25,21 +25,21 @@ describe('in pounds and Fahrenheit', () => {
       tempC: 40.5,
     });
     await launchApp(phone);
-    await press('More', /^Settings/, 'lb', '°F', 'Herd', /^A-101,/);
+    await pressControls('More', /^Settings/, 'lb', '°F', 'Herd', /^A-101,/);
   });
 
   it('shows 1001 lb again after saving it', async () => {
-    await press('Edit animal');
-    await fill({ Weight: '1001' });
-    await press('Save', 'Edit animal');
+    await pressControls('Edit animal');
+    await fillFields({ Weight: '1001' });
+    await pressControls('Save', 'Edit animal');
 
     expectFields({ Weight: '1001' });
   });
 
   it('keeps exactly 450 kg when only the name is edited', async () => {
-    await press('Edit animal');
-    await fill({ Name: 'Clover' });
-    await press('Save');
+    await pressControls('Edit animal');
+    await fillFields({ Name: 'Clover' });
+    await pressControls('Save');
 
     expect(phone.selectRows('SELECT name, weightKg FROM animals')).toEqual([
       { name: 'Clover', weightKg: 450 },
@@ -47,15 +47,15 @@ describe('in pounds and Fahrenheit', () => {
   });
 
   it('doses from the weight in kilograms', async () => {
-    await press('Treat');
-    await fill({ 'Weight, lb': '1400', 'Dose, mg/kg': '2.2', 'Conc., mg/mL': '50' });
+    await pressControls('Treat');
+    await fillFields({ 'Weight, lb': '1400', 'Dose, mg/kg': '2.2', 'Conc., mg/mL': '50' });
 
     await expectText('27.9 mL');
   });
 
   it('converts the normal range and the difference', async () => {
-    await press(/^Respiratory/, 'Re-examine');
-    await fill({ Temperature: '102.2' });
+    await pressControls(/^Respiratory/, 'Re-examine');
+    await fillFields({ Temperature: '102.2' });
 
     await expectText('100.4–103.1');
     await expectText('−2.7');
@@ -64,7 +64,7 @@ describe('in pounds and Fahrenheit', () => {
 
 it('keeps the dark appearance after a restart', async () => {
   await launchApp(phone);
-  await press('More', /^Settings/, 'Dark');
+  await pressControls('More', /^Settings/, 'Dark');
   await relaunchApp(phone);
 
   expect(screen.getByText('No animals yet')).toHaveStyle({ color: DARK_COLORS.textPrimary });
@@ -72,9 +72,9 @@ it('keeps the dark appearance after a restart', async () => {
 
 it('saves the nickname', async () => {
   await launchApp(phone);
-  await press('More', /^Settings/, /^Nickname/);
-  await fill({ Nickname: ' Chute9 ' });
-  await press('Save');
+  await pressControls('More', /^Settings/, /^Nickname/);
+  await fillFields({ Nickname: ' Chute9 ' });
+  await pressControls('Save');
 
   await expectText('Chute9');
 });
@@ -94,7 +94,7 @@ it.each([
   /model-written and have not been reviewed by a veterinarian/,
 ])('says %s on the About page', async (expectedText) => {
   await launchApp(phone);
-  await press('More', /^About/);
+  await pressControls('More', /^About/);
 
   await expectText(expectedText);
 });

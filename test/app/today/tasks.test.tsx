@@ -7,12 +7,12 @@ import { createFakePhone, type FakePhone } from '../../support/fakePhone';
 import {
   closeOpenCase,
   expectText,
-  fill,
+  fillFields,
   launchApp,
   listLabels,
   moveClock,
   pickDate,
-  press,
+  pressControls,
   relaunchApp,
   swipeFirstTask,
 } from '../../support/screenActions';
@@ -41,7 +41,7 @@ beforeEach(async () => {
     tempC: 40,
   });
   await launchApp(phone);
-  await press('Tasks');
+  await pressControls('Tasks');
 });
 
 describe('groups', () => {
@@ -51,7 +51,7 @@ describe('groups', () => {
   ])('puts %s under %s', async (recheckOn, expectedGroup) => {
     await phone.addCase(animal, { recheckOn });
     await relaunchApp(phone);
-    await press('Tasks');
+    await pressControls('Tasks');
 
     expect(listGroupTitles()).toEqual(['Today', expectedGroup]);
   });
@@ -72,13 +72,13 @@ describe('completing', () => {
   });
 
   it('lists a task that was tapped done under Completed tasks', async () => {
-    await press('Done: Recheck A-101', 'Completed tasks');
+    await pressControls('Done: Recheck A-101', 'Completed tasks');
 
     expect(screen.getByRole('checkbox', { name: 'Done: Recheck A-101' })).toBeChecked();
   });
 
   it('opens the task again on Undo', async () => {
-    await press('Done: Recheck A-101', 'Undo');
+    await pressControls('Done: Recheck A-101', 'Undo');
 
     expect(selectOpenDueDates()).toEqual(['2027-01-08']);
   });
@@ -86,10 +86,10 @@ describe('completing', () => {
 
 describe('a manual task', () => {
   beforeEach(async () => {
-    await press('Add task');
-    await fill({ Task: 'Send cultures' });
+    await pressControls('Add task');
+    await fillFields({ Task: 'Send cultures' });
     await pickDate(phone, 'Due', '2027-01-09T09:00');
-    await press('Animal: Optional', /^A-101,/, 'Save');
+    await pressControls('Animal: Optional', /^A-101,/, 'Save');
   });
 
   it('shows its time and its animal', async () => {
@@ -97,39 +97,39 @@ describe('a manual task', () => {
   });
 
   it('can be edited', async () => {
-    await press(/^Send cultures/);
-    await fill({ Task: 'Call the lab' });
-    await press('Save');
+    await pressControls(/^Send cultures/);
+    await fillFields({ Task: 'Call the lab' });
+    await pressControls('Save');
 
     expect(listLabels(/^Done: /)).toEqual(['Done: Recheck A-101', 'Done: Call the lab']);
   });
 
   it('can be deleted', async () => {
-    await press(/^Send cultures/, 'Delete task', 'Delete');
+    await pressControls(/^Send cultures/, 'Delete task', 'Delete');
 
     expect(listLabels(/^Done: /)).toEqual(['Done: Recheck A-101']);
   });
 });
 
 describe('a recheck', () => {
-  beforeEach(() => press(/^Recheck A-101/));
+  beforeEach(() => pressControls(/^Recheck A-101/));
 
   it('follows a changed date', async () => {
-    await press('More options', 'Edit case', 'In a week', 'Save');
+    await pressControls('More options', 'Edit case', 'In a week', 'Save');
 
     expect(selectOpenDueDates()).toEqual(['2027-01-15']);
   });
 
-  it('goes when its date is cleared', async () => {
-    await press('More options', 'Edit case', 'Clear recheck', 'Save');
+  it('is removed when its date is cleared', async () => {
+    await pressControls('More options', 'Edit case', 'Clear recheck', 'Save');
 
     expect(phone.selectRows('SELECT id FROM tasks')).toEqual([]);
   });
 
   it('is completed by a re-examination, which sets the next one', async () => {
-    await press('Re-examine');
-    await fill({ Temperature: '39' });
-    await press('In 2 days', 'Save examination');
+    await pressControls('Re-examine');
+    await fillFields({ Temperature: '39' });
+    await pressControls('In 2 days', 'Save examination');
 
     expect(
       phone.selectRows('SELECT dueOn, completedAt IS NOT NULL AS isDone FROM tasks ORDER BY dueOn'),

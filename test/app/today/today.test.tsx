@@ -4,7 +4,13 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { NOW } from '../../support/builders';
 import { createFakePhone, type FakePhone } from '../../support/fakePhone';
-import { expectNoText, expectText, launchApp, moveClock, press } from '../../support/screenActions';
+import {
+  expectNoText,
+  expectText,
+  launchApp,
+  moveClock,
+  pressControls,
+} from '../../support/screenActions';
 
 let phone: FakePhone;
 
@@ -17,7 +23,7 @@ it.each([
   ['Drill', 'Daily drill'],
 ])('reaches %s before the first animal exists', async (controlName, expectedTitle) => {
   await launchApp(phone);
-  await press(controlName);
+  await pressControls(controlName);
 
   await expectText(expectedTitle);
 });
@@ -32,7 +38,7 @@ it('says that all is clear when nothing is due', async () => {
 it('opens a new case for the animal that is picked', async () => {
   await phone.addAnimal();
   await launchApp(phone);
-  await press('New case', /^A-101,/);
+  await pressControls('New case', /^A-101,/);
 
   await expectText('Save and examine');
 });
@@ -53,7 +59,7 @@ it('shows the first rows of a long section, and all of them under "See all"', as
   await launchApp(phone);
   await expectNoText('Q-4');
 
-  await press('See all 4');
+  await pressControls('See all 4');
   await expectText('Q-4');
 });
 
@@ -101,16 +107,16 @@ describe('with milk held by drug A until Monday and by drug B until Thursday', (
   });
 
   it('limits the do-not-ship list to the animals held for milk', async () => {
-    await press(/must not ship/);
+    await pressControls(/must not ship/);
     await expectText('Yard');
 
-    await press('Milk');
+    await pressControls('Milk');
     await expectText('Thu 14 Jan, 09:40');
     await expectNoText('Yard');
   });
 
   it('adds to drug A that drug B holds the milk', async () => {
-    await press('Herd', /^A-101,/);
+    await pressControls('Herd', /^A-101,/);
 
     await expectText('Mon 11 Jan, 09:40');
     await expectText('Drug B holds the milk until Thu 14 Jan, 09:40');
