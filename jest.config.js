@@ -47,6 +47,8 @@ module.exports = {
   testTimeout: 180_000,
   // More workers could exhaust PostgreSQL's default connection limit.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // Each whole-app test file loads React Native again, and a worker would grow to 2 GB.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'unit',
